@@ -1,0 +1,6 @@
+// Placeholder.
+import { Page } from '@/components/kit';
+
+export function CalculatorScreen() {
+  return <Page title="Calculator" />;
+}

@@ -1,0 +1,6 @@
+// Placeholder.
+import { Page } from '@/components/kit';
+
+export function UnsentScreen() {
+  return <Page title="Unsent" />;
+}
