@@ -1,5 +1,8 @@
 // The translucent bar of the five tabs. Pages scroll under it.
-import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -20,7 +23,11 @@ export function GlassTabBar({ state, descriptors, navigation, insets }: BottomTa
       <View
         style={[
           styles.glass,
-          { backgroundColor: colors.glass, borderTopColor: colors.hairline, paddingBottom: insets.bottom },
+          {
+            backgroundColor: colors.glass,
+            borderTopColor: colors.hairline,
+            paddingBottom: insets.bottom,
+          },
         ]}
       >
         <View role="tablist" style={styles.tabs}>
@@ -61,7 +68,19 @@ export function GlassTabBar({ state, descriptors, navigation, insets }: BottomTa
 const styles = StyleSheet.create({
   bar: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   glass: { borderTopWidth: 1, alignItems: 'center' },
-  tabs: { flexDirection: 'row', width: '100%', maxWidth: COLUMN_WIDTH, paddingHorizontal: SPACE.xs },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 9, paddingBottom: 7, borderRadius: RADIUS.control },
+  tabs: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    paddingHorizontal: SPACE.xs,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: 9,
+    paddingBottom: 7,
+    borderRadius: RADIUS.control,
+  },
   count: { top: -5, right: -12 },
 });

@@ -36,16 +36,26 @@ const WINDOW_TITLE = {
 export function RootStack({ stage }: { stage: Exclude<Stage, 'starting'> }) {
   const { scheme, page } = useColors();
   const theme = useMemo(
-    () => ({ ...DarkTheme, dark: scheme === 'dark', colors: { ...DarkTheme.colors, background: page } }),
+    () => ({
+      ...DarkTheme,
+      dark: scheme === 'dark',
+      colors: { ...DarkTheme.colors, background: page },
+    }),
     [scheme, page],
   );
 
   return (
     <NavigationContainer theme={theme} linking={LINKS} documentTitle={WINDOW_TITLE}>
       <Screens.Navigator screenLayout={guardScreen} screenOptions={{ headerShown: false }}>
-        {stage === 'sign_in' && <Screens.Screen name="SignIn" component={SignInScreen} options={{ title: 'Sign in' }} />}
+        {stage === 'sign_in' && (
+          <Screens.Screen name="SignIn" component={SignInScreen} options={{ title: 'Sign in' }} />
+        )}
         {stage === 'profile_setup' && (
-          <Screens.Screen name="ProfileSetup" component={ProfileSetupScreen} options={{ title: 'Welcome' }} />
+          <Screens.Screen
+            name="ProfileSetup"
+            component={ProfileSetupScreen}
+            options={{ title: 'Welcome' }}
+          />
         )}
         {stage === 'working' && (
           <>
@@ -53,14 +63,26 @@ export function RootStack({ stage }: { stage: Exclude<Stage, 'starting'> }) {
             <Screens.Screen name="Project" component={ProjectScreen} />
             <Screens.Screen name="Calculator" component={CalculatorScreen} />
             <Screens.Screen name="Parts" component={PartsScreen} />
-            <Screens.Screen name="ItemParts" component={ItemPartsScreen} options={{ title: 'Parts' }} />
+            <Screens.Screen
+              name="ItemParts"
+              component={ItemPartsScreen}
+              options={{ title: 'Parts' }}
+            />
             <Screens.Screen name="Proposal" component={ProposalScreen} />
             <Screens.Screen name="Cart" component={SupplyCartScreen} />
             <Screens.Screen name="Checkout" component={PayScreen} />
             <Screens.Screen name="Order" component={OrderScreen} />
             <Screens.Screen name="Portfolio" component={PortfolioScreen} />
-            <Screens.Screen name="PortfolioEntry" component={PortfolioEntryScreen} options={{ title: 'Portfolio' }} />
-            <Screens.Screen name="ProfileEdit" component={ProfileEditScreen} options={{ title: 'Account' }} />
+            <Screens.Screen
+              name="PortfolioEntry"
+              component={PortfolioEntryScreen}
+              options={{ title: 'Portfolio' }}
+            />
+            <Screens.Screen
+              name="ProfileEdit"
+              component={ProfileEditScreen}
+              options={{ title: 'Account' }}
+            />
             <Screens.Screen name="Unsent" component={UnsentScreen} />
           </>
         )}

@@ -5,7 +5,10 @@ import {
   type CompositeScreenProps,
   type NavigatorScreenParams,
 } from '@react-navigation/native';
-import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 
 export type TabRoutes = {
   Workshop: undefined;
@@ -33,11 +36,15 @@ export type StackRoutes = {
   PortfolioEntry: { projectId: string };
 };
 
-export type ScreenProps<Name extends keyof StackRoutes | keyof TabRoutes> = Name extends keyof StackRoutes
-  ? NativeStackScreenProps<StackRoutes, Name>
-  : Name extends keyof TabRoutes
-    ? CompositeScreenProps<BottomTabScreenProps<TabRoutes, Name>, NativeStackScreenProps<StackRoutes>>
-    : never;
+export type ScreenProps<Name extends keyof StackRoutes | keyof TabRoutes> =
+  Name extends keyof StackRoutes
+    ? NativeStackScreenProps<StackRoutes, Name>
+    : Name extends keyof TabRoutes
+      ? CompositeScreenProps<
+          BottomTabScreenProps<TabRoutes, Name>,
+          NativeStackScreenProps<StackRoutes>
+        >
+      : never;
 
 /** For the parts of a screen, which get no navigation prop. */
 export function useAppNavigation() {

@@ -27,19 +27,42 @@ interface Props {
   testID?: string;
 }
 
-export function BottomSheet({ open, title, onClose, header, footer, scroll = true, children, testID }: Props) {
+export function BottomSheet({
+  open,
+  title,
+  onClose,
+  header,
+  footer,
+  scroll = true,
+  children,
+  testID,
+}: Props) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const covered = useKeyboardOpen() ? 0 : insets.bottom;
   if (!open) return null;
 
-  const look = { backgroundColor: colors.page, borderColor: colors.hairline, marginTop: insets.top + SPACE.xl };
+  const look = {
+    backgroundColor: colors.page,
+    borderColor: colors.hairline,
+    marginTop: insets.top + SPACE.xl,
+  };
   return (
     <Overlay label={title} onDismiss={onClose} style={styles.bottom}>
-      <View style={[styles.sheet, look, !scroll && styles.fill]} onAccessibilityEscape={onClose} testID={testID}>
+      <View
+        style={[styles.sheet, look, !scroll && styles.fill]}
+        onAccessibilityEscape={onClose}
+        testID={testID}
+      >
         <Stack gap={SPACE.sm} style={[columnStyle, styles.top]}>
           <Row style={styles.titleBar}>
-            <Txt variant="heading" role="heading" aria-level={2} numberOfLines={2} style={styles.fill}>
+            <Txt
+              variant="heading"
+              role="heading"
+              aria-level={2}
+              numberOfLines={2}
+              style={styles.fill}
+            >
               {title}
             </Txt>
             <IconAction icon={X} label="Close" tone="secondary" onPress={onClose} />
@@ -47,7 +70,11 @@ export function BottomSheet({ open, title, onClose, header, footer, scroll = tru
           {header}
         </Stack>
         <CoveredBottomContext value={footer ? 0 : covered}>
-          {scroll ? <ScrollBody>{children}</ScrollBody> : <View style={styles.fill}>{children}</View>}
+          {scroll ? (
+            <ScrollBody>{children}</ScrollBody>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
         </CoveredBottomContext>
         {footer ? <PinnedFooter covered={covered}>{footer}</PinnedFooter> : null}
       </View>

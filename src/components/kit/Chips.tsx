@@ -15,12 +15,23 @@ interface Props<Value> extends ChoiceProps<Value> {
 export function Chips<Value>({ label, options, value, onChange, wrap, testID }: Props<Value>) {
   const colors = useColors();
   const chips = (
-    <View role="radiogroup" aria-label={label} style={[styles.row, wrap ? styles.wrap : styles.inset]} testID={testID}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.row, wrap ? styles.wrap : styles.inset]}
+      testID={testID}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         const backgroundColor = chosen ? colors.text : colors.card;
         return (
-          <Tap key={String(option.value)} role="radio" aria-checked={chosen} onPress={() => onChange(option.value)} style={styles.target}>
+          <Tap
+            key={String(option.value)}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
             <View style={[styles.chip, { backgroundColor, borderColor: colors.hairline }]}>
               <Txt variant="label" style={chosen && { color: colors.page }}>
                 {option.label}
@@ -33,7 +44,12 @@ export function Chips<Value>({ label, options, value, onChange, wrap, testID }: 
   );
   if (wrap) return chips;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.bleed}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bleed}
+    >
       {chips}
     </ScrollView>
   );
@@ -45,5 +61,10 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', columnGap: SPACE.sm },
   wrap: { flexWrap: 'wrap' },
   target: { justifyContent: 'center', borderRadius: RADIUS.round },
-  chip: { paddingHorizontal: SPACE.md, paddingVertical: 7, borderRadius: RADIUS.round, borderWidth: 1 },
+  chip: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 7,
+    borderRadius: RADIUS.round,
+    borderWidth: 1,
+  },
 });

@@ -9,7 +9,11 @@ export function CountDot({ count, style }: { count: number; style: StyleProp<Vie
   const colors = useColors();
   return (
     <View style={[styles.dot, { backgroundColor: colors.action }, style]}>
-      <Txt variant="eyebrow" allowFontScaling={false} style={[styles.count, { color: colors.onAction }]}>
+      <Txt
+        variant="eyebrow"
+        allowFontScaling={false}
+        style={[styles.count, { color: colors.onAction }]}
+      >
         {count > 99 ? '99+' : count}
       </Txt>
     </View>

@@ -24,7 +24,12 @@ export function DateField({ value, min, onChange, ...field }: DateFieldProps) {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <PickerField {...field} value={formatDay(value)} icon={CalendarDays} onPress={() => setOpen(!open)} />
+      <PickerField
+        {...field}
+        value={formatDay(value)}
+        icon={CalendarDays}
+        onPress={() => setOpen(!open)}
+      />
       {open ? (
         <DateTimePicker
           mode="date"

@@ -13,7 +13,13 @@ import { Tap } from './Tap';
 import { Txt } from './Txt';
 import type { ChoiceProps } from './types';
 
-export function Dropdown<Value extends string>({ label, options, value, onChange, testID }: ChoiceProps<Value>) {
+export function Dropdown<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  testID,
+}: ChoiceProps<Value>) {
   const colors = useColors();
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
@@ -33,11 +39,18 @@ export function Dropdown<Value extends string>({ label, options, value, onChange
         autoScroll={false}
         maxHeight={CONTROL_HEIGHT * 7}
         scrollViewProps={{ role: 'radiogroup', 'aria-label': label }}
-        props={{ role: 'button', 'aria-label': `${label}: ${chosen?.label}`, 'aria-expanded': open }}
+        props={{
+          role: 'button',
+          'aria-label': `${label}: ${chosen?.label}`,
+          'aria-expanded': open,
+        }}
         testID={testID}
         style={[useBoxStyle(), styles.box]}
         textStyle={[TEXT.input, { color: colors.text }]}
-        dropDownContainerStyle={[styles.list, { backgroundColor: colors.well, borderColor: colors.border }]}
+        dropDownContainerStyle={[
+          styles.list,
+          { backgroundColor: colors.well, borderColor: colors.border },
+        ]}
         ArrowDownIconComponent={arrow}
         ArrowUpIconComponent={arrow}
         renderListItem={(row) => (

@@ -80,8 +80,10 @@ export function Field({ label, hint, error, style, unit, keypad = 'text', ref, .
   );
 }
 
-interface FormProps<Values extends FieldValues, Parsed>
-  extends Omit<Props, 'value' | 'onChangeText' | 'ref'> {
+interface FormProps<Values extends FieldValues, Parsed> extends Omit<
+  Props,
+  'value' | 'onChangeText' | 'ref'
+> {
   control: Control<Values, unknown, Parsed>;
   name: FieldPath<Values>;
   onChangeText?: (text: string) => void;
@@ -115,7 +117,12 @@ export function FormField<Values extends FieldValues, Parsed>({
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 96, paddingTop: SPACE.gap, paddingBottom: SPACE.gap, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 96,
+    paddingTop: SPACE.gap,
+    paddingBottom: SPACE.gap,
+    textAlignVertical: 'top',
+  },
   beforeUnit: { paddingRight: SPACE.xs },
   unit: { paddingRight: SPACE.gap },
 });

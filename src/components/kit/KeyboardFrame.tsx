@@ -1,6 +1,12 @@
 // A full-window frame that ends where the keyboard begins, so a pinned footer rides above it.
 import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Platform, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { createFieldGroup, FieldGroupContext } from './fieldGroup';
 

@@ -63,5 +63,10 @@ export function Notice({ tone = 'blue', title, message, icon, action, children, 
 const styles = StyleSheet.create({
   notice: { padding: SPACE.gap, borderRadius: RADIUS.control },
   icon: { paddingTop: 1 },
-  action: { alignSelf: 'flex-start', justifyContent: 'center', marginTop: -SPACE.xs, marginBottom: -SPACE.gap },
+  action: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    marginTop: -SPACE.xs,
+    marginBottom: -SPACE.gap,
+  },
 });

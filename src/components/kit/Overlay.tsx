@@ -1,6 +1,13 @@
 // A dimmed layer over the app, which a tap outside, Escape or Android's Back dismisses.
 import type { ReactNode } from 'react';
-import { Modal, Platform, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Modal,
+  Platform,
+  Pressable,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { useColors } from '@/theme';
 
@@ -26,7 +33,13 @@ export function Overlay({ label, onDismiss, style, children }: Props) {
       onRequestClose={onDismiss}
     >
       <KeyboardFrame style={[styles.fill, { backgroundColor }, style]}>
-        <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onDismiss}
+          style={StyleSheet.absoluteFill}
+        />
         {children}
       </KeyboardFrame>
     </Modal>

@@ -63,7 +63,11 @@ export function Page(props: Props) {
           {title}
         </Txt>
         {subtitle ? (
-          <Txt variant={hero ? 'body' : 'small'} tone="secondary" numberOfLines={hero ? undefined : 1}>
+          <Txt
+            variant={hero ? 'body' : 'small'}
+            tone="secondary"
+            numberOfLines={hero ? undefined : 1}
+          >
             {subtitle}
           </Txt>
         ) : null}

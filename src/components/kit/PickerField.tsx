@@ -21,20 +21,40 @@ interface Props extends FrameProps {
 }
 
 export function PickerField(props: Props) {
-  const { value, placeholder = 'Choose', icon: Icon = ChevronDown, onPress, onClear, testID, ...frame } = props;
+  const {
+    value,
+    placeholder = 'Choose',
+    icon: Icon = ChevronDown,
+    onPress,
+    onClear,
+    testID,
+    ...frame
+  } = props;
   const colors = useColors();
   const shown = value || placeholder;
   const clears = value && onClear;
   return (
     <FieldFrame {...frame}>
       <View style={useBoxStyle({ invalid: Boolean(frame.error) })}>
-        <Tap label={`${frame.label}: ${shown}`} onPress={onPress} testID={testID} style={styles.opener}>
-          <Txt variant="input" tone={value ? 'text' : 'muted'} numberOfLines={2} style={styles.value}>
+        <Tap
+          label={`${frame.label}: ${shown}`}
+          onPress={onPress}
+          testID={testID}
+          style={styles.opener}
+        >
+          <Txt
+            variant="input"
+            tone={value ? 'text' : 'muted'}
+            numberOfLines={2}
+            style={styles.value}
+          >
             {shown}
           </Txt>
           {clears ? null : <Icon size={18} color={colors.secondary} />}
         </Tap>
-        {clears ? <IconAction icon={X} tone="secondary" label={`Clear ${frame.label}`} onPress={onClear} /> : null}
+        {clears ? (
+          <IconAction icon={X} tone="secondary" label={`Clear ${frame.label}`} onPress={onClear} />
+        ) : null}
       </View>
     </FieldFrame>
   );

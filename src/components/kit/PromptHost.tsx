@@ -48,7 +48,11 @@ function QuestionDialog({ question }: { question: Question }) {
           <Txt tone="secondary">{question.message}</Txt>
         </ScrollView>
         <Stack gap={SPACE.sm} style={styles.answers}>
-          <Action kind={question.danger ? 'danger' : 'main'} label={question.confirm} onPress={() => answerQuestion(true)} />
+          <Action
+            kind={question.danger ? 'danger' : 'main'}
+            label={question.confirm}
+            onPress={() => answerQuestion(true)}
+          />
           <Action kind="secondary" label={question.cancel ?? 'Cancel'} onPress={decline} />
         </Stack>
       </Panel>
@@ -78,6 +82,17 @@ const styles = StyleSheet.create({
   centred: { justifyContent: 'center', paddingHorizontal: SPACE.lg },
   dialog: { width: '100%', maxWidth: 380, maxHeight: '85%', padding: SPACE.lg },
   answers: { marginTop: SPACE.gap },
-  toastLane: { position: 'absolute', left: SPACE.lg, right: SPACE.lg, alignItems: 'center', pointerEvents: 'none' },
-  toast: { maxWidth: 420, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, borderRadius: RADIUS.card },
+  toastLane: {
+    position: 'absolute',
+    left: SPACE.lg,
+    right: SPACE.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    maxWidth: 420,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.card,
+  },
 });

@@ -28,7 +28,12 @@ export function SearchField({ label, ...input }: TypedInputProps & { label: stri
         onBlur={() => setFocused(false)}
       />
       {input.value ? (
-        <IconAction icon={X} tone="secondary" label="Clear search" onPress={() => input.onChangeText('')} />
+        <IconAction
+          icon={X}
+          tone="secondary"
+          label="Clear search"
+          onPress={() => input.onChangeText('')}
+        />
       ) : null}
     </View>
   );

@@ -15,7 +15,15 @@ interface Props<Value> extends ChoiceProps<Value> {
   bare?: boolean;
 }
 
-export function Segments<Value>({ label, options, value, onChange, hint, bare, testID }: Props<Value>) {
+export function Segments<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  hint,
+  bare,
+  testID,
+}: Props<Value>) {
   const colors = useColors();
   const group = useRef<View>(null);
   const labels = options.map((option) => option.label);
@@ -26,16 +34,22 @@ export function Segments<Value>({ label, options, value, onChange, hint, bare, t
     if (Platform.OS !== 'web') return;
     (group.current as unknown as HTMLElement)
       .querySelectorAll('[role=button]')
-      .forEach((segment, index) => segment.setAttribute('aria-pressed', `${index === selectedIndex}`));
+      .forEach((segment, index) =>
+        segment.setAttribute('aria-pressed', `${index === selectedIndex}`),
+      );
   }, [selectedIndex, options.length]);
 
-  const font = { fontFamily: FONT.semibold, fontSize: TEXT.strong.fontSize, fontWeight: 'normal' } as const;
+  const font = {
+    fontFamily: FONT.semibold,
+    fontSize: TEXT.strong.fontSize,
+    fontWeight: 'normal',
+  } as const;
   const control = (
     <View ref={group} role="group" aria-label={label} testID={testID}>
       <SegmentedControl
         values={labels}
-        // On Android the library speaks these in place of the labels.
-        testIDS={labels}
+        // On Android the library speaks these in place of the labels; its types omit the prop.
+        {...{ testIDS: labels }}
         selectedIndex={selectedIndex}
         onChange={({ nativeEvent }) => {
           const option = options[nativeEvent.selectedSegmentIndex];

@@ -25,15 +25,35 @@ interface Props {
   testID?: string;
 }
 
-export function Stepper({ label, value, min, max, onChange, hint, accessory, bare, testID }: Props) {
+export function Stepper({
+  label,
+  value,
+  min,
+  max,
+  onChange,
+  hint,
+  accessory,
+  bare,
+  testID,
+}: Props) {
   const step = (by: number) => onChange(Math.min(max, Math.max(min, value + by)));
   const buttons = (
     <View role="group" aria-label={label} style={[useBoxStyle(), styles.box]}>
-      <IconAction icon={Minus} label={`Decrease ${label}`} disabled={value <= min} onPress={() => step(-1)} />
+      <IconAction
+        icon={Minus}
+        label={`Decrease ${label}`}
+        disabled={value <= min}
+        onPress={() => step(-1)}
+      />
       <Txt variant="amount" align="center" aria-live="polite" style={styles.value} testID={testID}>
         {value}
       </Txt>
-      <IconAction icon={Plus} label={`Increase ${label}`} disabled={value >= max} onPress={() => step(1)} />
+      <IconAction
+        icon={Plus}
+        label={`Increase ${label}`}
+        disabled={value >= max}
+        onPress={() => step(1)}
+      />
     </View>
   );
   if (bare) return buttons;

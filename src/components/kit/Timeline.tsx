@@ -32,9 +32,20 @@ export function Timeline({ steps, testID }: { steps: readonly TimelineStep[]; te
         return (
           <Row key={label} role="listitem" accessible aria-label={spoken} align="stretch">
             <View style={styles.track}>
-              <View style={[styles.dot, { borderColor: ahead ? colors.border : ink }, !ahead && { backgroundColor: ink }]} />
+              <View
+                style={[
+                  styles.dot,
+                  { borderColor: ahead ? colors.border : ink },
+                  !ahead && { backgroundColor: ink },
+                ]}
+              />
               {last ? null : (
-                <View style={[styles.line, { backgroundColor: state === 'done' ? ink : colors.hairline }]} />
+                <View
+                  style={[
+                    styles.line,
+                    { backgroundColor: state === 'done' ? ink : colors.hairline },
+                  ]}
+                />
               )}
             </View>
             <Grow style={!last && styles.spaced}>

@@ -14,7 +14,13 @@ export interface FrameProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function FieldFrame({ label, hint, error, style, children }: FrameProps & { children: ReactNode }) {
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  style,
+  children,
+}: FrameProps & { children: ReactNode }) {
   return (
     <View style={[styles.frame, style]}>
       <Txt variant="label">{label}</Txt>

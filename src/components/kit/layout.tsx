@@ -20,7 +20,14 @@ interface RowProps extends StackProps {
   wrap?: boolean;
 }
 
-export function Row({ gap = SPACE.gap, align = 'center', justify, wrap, style, ...view }: RowProps) {
+export function Row({
+  gap = SPACE.gap,
+  align = 'center',
+  justify,
+  wrap,
+  style,
+  ...view
+}: RowProps) {
   const layout = { gap, alignItems: align, justifyContent: justify };
   return <View {...view} style={[styles.row, wrap && styles.wrap, layout, style]} />;
 }

@@ -8,9 +8,21 @@ import type { Glyph } from './types';
 
 /** Each course of the stack: where its boards end, as a percentage of the width, and their timber. */
 const COURSES = [
-  [[22, TIMBER.walnut], [64, TIMBER.oak], [100, TIMBER.cherry]],
-  [[41, TIMBER.birch], [83, TIMBER.walnut], [100, TIMBER.oak]],
-  [[13, TIMBER.cherry], [56, TIMBER.oak], [72, TIMBER.birch]],
+  [
+    [22, TIMBER.walnut],
+    [64, TIMBER.oak],
+    [100, TIMBER.cherry],
+  ],
+  [
+    [41, TIMBER.birch],
+    [83, TIMBER.walnut],
+    [100, TIMBER.oak],
+  ],
+  [
+    [13, TIMBER.cherry],
+    [56, TIMBER.oak],
+    [72, TIMBER.birch],
+  ],
   [[31, TIMBER.walnut]],
 ] as const;
 const COURSE_HEIGHT = 6;
@@ -60,7 +72,14 @@ function DimensionLine({ x, y, length, upright, text }: DimensionProps) {
     <G transform={`translate(${x} ${y}) rotate(${upright ? -90 : 0})`}>
       <Path d={`M0 0h${length}${end(0)}${end(length)}`} stroke={coral} strokeWidth={1} />
       {text ? (
-        <Text x={length / 2} y={upright ? 15 : -6} fill={coral} fontFamily={FONT.semibold} fontSize={12} textAnchor="middle">
+        <Text
+          x={length / 2}
+          y={upright ? 15 : -6}
+          fill={coral}
+          fontFamily={FONT.semibold}
+          fontSize={12}
+          textAnchor="middle"
+        >
           {text}
         </Text>
       ) : null}
@@ -110,12 +129,25 @@ export function CarcassDrawing({ icon: Icon }: { icon?: Glyph }) {
   return (
     <View aria-hidden style={styles.carcass}>
       <Svg width={168} height={132} style={StyleSheet.absoluteFill}>
-        <Rect x={30} y={26} width={108} height={92} rx={2} fill={colors.card} stroke={TIMBER.oak} strokeWidth={4} />
+        <Rect
+          x={30}
+          y={26}
+          width={108}
+          height={92}
+          rx={2}
+          fill={colors.card}
+          stroke={TIMBER.oak}
+          strokeWidth={4}
+        />
         <Path d="M40 120v10M128 120v10" stroke={TIMBER.oak} strokeWidth={4} />
         {Icon ? null : (
           <G stroke={TIMBER.oak} fill="none">
             <Path d="M84 28v88M76 64v16M92 64v16" strokeWidth={2} strokeLinecap="round" />
-            <Path d="M82 30L34 72l48 42M86 30l48 42-48 42" strokeDasharray="3 4" strokeOpacity={0.6} />
+            <Path
+              d="M82 30L34 72l48 42M86 30l48 42-48 42"
+              strokeDasharray="3 4"
+              strokeOpacity={0.6}
+            />
           </G>
         )}
         <DimensionLine x={28} y={10} length={112} />
@@ -132,5 +164,11 @@ export function CarcassDrawing({ icon: Icon }: { icon?: Glyph }) {
 
 const styles = StyleSheet.create({
   hero: { height: 164, marginVertical: 8 },
-  carcass: { width: 168, height: 132, paddingTop: 12, alignItems: 'center', justifyContent: 'center' },
+  carcass: {
+    width: 168,
+    height: 132,
+    paddingTop: 12,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

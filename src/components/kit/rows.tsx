@@ -38,7 +38,13 @@ export function ValueRow({ label, value, hint, strong, tone, testID }: ValueProp
         </Txt>
         <RowHint text={hint} />
       </Grow>
-      <Txt variant={strong ? 'amount' : 'strong'} tone={tone} align="right" style={styles.value} testID={testID}>
+      <Txt
+        variant={strong ? 'amount' : 'strong'}
+        tone={tone}
+        align="right"
+        style={styles.value}
+        testID={testID}
+      >
         {value}
       </Txt>
     </Row>

@@ -35,7 +35,8 @@ export function ScrollBody({ children }: { children: ReactNode }) {
   useEffect(() => {
     group?.setViewport({
       view: () => scroller.current?.getNativeScrollRef(),
-      scrollBy: (distance) => scroller.current?.scrollTo({ y: Math.max(0, offset.current + distance) }),
+      scrollBy: (distance) =>
+        scroller.current?.scrollTo({ y: Math.max(0, offset.current + distance) }),
     });
     return () => group?.setViewport(null);
   }, [group]);
@@ -73,7 +74,12 @@ export function PageList<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatList
 }
 
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', paddingHorizontal: SPACE.lg },
+  column: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.lg,
+  },
   content: { flexGrow: 1, gap: SPACE.md, paddingTop: SPACE.sm },
   list: { gap: SPACE.gap },
 });
