@@ -12,6 +12,7 @@ const shipsEsm = [
   'csv-stringify',
   'uuid',
   'preact',
+  'image-dimensions',
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${shipsEsm.join('|')})`];
 

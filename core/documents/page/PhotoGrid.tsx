@@ -1,13 +1,16 @@
 /** @jsxImportSource preact */
-// Photos two abreast, cropped to one shape so that the rows line up.
-import type { ComponentChildren } from 'preact';
+// Photos two abreast. Each row is scaled to one height, so that nothing is cropped off a piece.
+import { toByteArray } from 'base64-js';
+import { imageDimensionsFromData } from 'image-dimensions';
 
 import { A4 } from '../paper';
 import { Picture } from './blocks';
 import { Table } from './Table';
 
 const GAP = 10;
-const WIDTH = (A4.contentWidth - GAP) / 2;
+const TALLEST_ROW = 290;
+/** A picture's size stands near its start, after at most one block of camera data. */
+const HEAD_CHARACTERS = 96_000;
 
 interface Props {
   /** Data URIs. */
@@ -15,20 +18,41 @@ interface Props {
   above?: number;
 }
 
-export function PhotoGrid({ photos, above }: Props) {
-  const rows: ComponentChildren[][] = [];
-  photos.forEach((src, index) => {
-    (rows[Math.floor(index / 2)] ??= []).push(
-      <Picture src={src} width={WIDTH} height={WIDTH * 0.875} cover />,
-    );
-  });
+function aspectOf(dataUri: string): number {
+  const start = dataUri.indexOf(',') + 1;
+  const size = imageDimensionsFromData(toByteArray(dataUri.slice(start, start + HEAD_CHARACTERS)));
+  return size ? size.width / size.height : 1;
+}
+
+function PhotoRow({ photos, above }: Props) {
+  const aspects = photos.map(aspectOf);
+  const room = A4.contentWidth - GAP * (photos.length - 1);
+  const height = Math.min(TALLEST_ROW, room / aspects.reduce((sum, aspect) => sum + aspect));
+  const widths = aspects.map((aspect) => aspect * height);
   return (
     <Table
-      columns={[{ width: WIDTH + GAP }, {}]}
-      rows={rows}
+      above={above}
       gap={GAP}
       pad={GAP / 2}
-      above={above}
+      columns={widths.map((width, index) =>
+        index < photos.length - 1 ? { width: width + GAP } : {},
+      )}
+      rows={[
+        photos.map((src, index) => (
+          <Picture key={index} src={src} width={widths[index]!} height={height} cover />
+        )),
+      ]}
     />
+  );
+}
+
+export function PhotoGrid({ photos, above }: Props) {
+  const starts = photos.flatMap((_, index) => (index % 2 === 0 ? index : []));
+  return (
+    <>
+      {starts.map((start) => (
+        <PhotoRow key={start} photos={photos.slice(start, start + 2)} above={start ? 0 : above} />
+      ))}
+    </>
   );
 }

@@ -37,7 +37,7 @@ html{-webkit-print-color-adjust:exact;print-color-adjust:exact;-webkit-text-size
 body{margin:0;width:${A4.contentWidth}pt;font-family:${FAMILIES.body},sans-serif}
 p{margin:0;overflow-wrap:anywhere;white-space:pre-line}
 table{border-collapse:collapse;table-layout:fixed}
-tr{break-inside:avoid}thead{break-inside:avoid;break-after:avoid}
+tr{break-inside:avoid}thead{break-inside:avoid}
 svg,img{display:inline-block;vertical-align:top}`;
 }
 
