@@ -1,0 +1,6 @@
+// Brings dist/ up to date before the browser tests.
+import { execFileSync } from 'node:child_process';
+
+export default function build() {
+  execFileSync(process.execPath, ['scripts/build.mjs'], { stdio: 'inherit' });
+}

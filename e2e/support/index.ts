@@ -1,0 +1,79 @@
+// Playwright's `test` with a real server, a new account, and a console that must stay clean.
+import { test as base, expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
+
+import { createAccount, type Account } from './account';
+import { signIn } from './browser';
+import { startServer, type RunningServer } from './server';
+
+export { expect };
+export { createAccount } from './account';
+export { captureFile, openTab, pdfText, signIn } from './browser';
+export { startServer, SUPPLIER_TOKEN } from './server';
+
+interface Fixtures {
+  /** With `test.use`: fields laid over the account's profile, or null for none. */
+  profile: Record<string, unknown> | null;
+  account: Account;
+  /** Signs the account in, then goes to a path under /app/. Seed first: the app pulls at sign-in. */
+  openApp: (path?: string) => Promise<void>;
+  /** Lets console errors that match pass, in a test that causes them. */
+  allowConsole: (pattern: RegExp) => void;
+}
+
+/** Chromium logs every refused or failed request, which offline and bad-input tests provoke. */
+const REFUSED_REQUEST = /^Failed to load resource: (net::|.* status of (401|402|409|422))/;
+
+export const test = base.extend<Fixtures, { server: RunningServer }>({
+  server: [
+    async ({}, provide) => {
+      const server = await startServer();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+  baseURL: ({ server }, provide) => provide(server.url),
+  profile: [{}, { option: true }],
+  account: async ({ server, profile }, provide) =>
+    provide(await createAccount(server.url, profile)),
+  openApp: ({ page, account }, provide) =>
+    provide(async (path) => {
+      await signIn(page, account);
+      // Settled, so that a reload or going offline finds the records and lazy chunks on the device.
+      await page.waitForLoadState('networkidle');
+      if (path) await page.goto(`/app/${path}`);
+    }),
+  allowConsole: [
+    async ({ context }, provide) => {
+      const allowed = [REFUSED_REQUEST];
+      const errors: string[] = [];
+      context.on('weberror', (event) => errors.push(String(event.error().stack)));
+      context.on('console', (message) => {
+        if (message.type() === 'error')
+          errors.push(`${message.text()} (${message.location().url})`);
+      });
+      await provide((pattern) => void allowed.push(pattern));
+      const unexpected = errors.filter((text) => !allowed.some((pattern) => pattern.test(text)));
+      expect(unexpected, 'errors in the console').toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+/** Fails on any serious or critical finding of axe on what the page shows now. */
+export async function expectAccessible(page: Page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate<axe.AxeResults>('axe.run()');
+  const findings = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
+    );
+  expect(findings, 'accessibility findings').toEqual([]);
+}
+
+/** Call before the app is opened. */
+export function chooseLightTheme(page: Page) {
+  return page.addInitScript(() => localStorage.setItem('scheme.v1', 'light'));
+}
