@@ -17,7 +17,7 @@ export function App() {
   useEffect(() => applyScheme(colors), [colors]);
 
   return (
-    <GestureRoot style={[styles.root, { backgroundColor: colors.page }]}>
+    <GestureRoot role="main" style={[styles.root, { backgroundColor: colors.page }]}>
       <SafeAreaProvider>
         <StatusBar style={colors.scheme === 'dark' ? 'light' : 'dark'} />
         {stage === 'starting' ? null : <RootStack stage={stage} />}

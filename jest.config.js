@@ -29,7 +29,13 @@ module.exports = {
       preset: 'jest-expo',
       resolver: 'react-native-worklets/jest/resolver',
       testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
-      moduleNameMapper,
+      setupFiles: ['<rootDir>/jest.setup.js'],
+      moduleNameMapper: {
+        ...moduleNameMapper,
+        // Its phone build is .mjs, which the preset does not transform.
+        '^lucide-react-native/icons/(.*)$':
+          '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1',
+      },
       transformIgnorePatterns,
     },
   ],

@@ -26,6 +26,7 @@ const REFUSED_REQUEST = /^Failed to load resource: (net::|.* status of (401|402|
 
 export const test = base.extend<Fixtures, { server: RunningServer }>({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, provide) => {
       const server = await startServer();
       await provide(server);

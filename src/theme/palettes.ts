@@ -88,4 +88,10 @@ export const PALETTES: Record<Scheme, Palette> = {
 };
 
 /** Timbers for the drawn motif, the same in both schemes. */
-export const TIMBER = { birch: '#DDBE8E', oak: '#BE9058', cherry: '#A8623E', walnut: '#6B4630' };
+export const TIMBER = {
+  birch: '#DDBE8E',
+  oak: '#BE9058',
+  cherry: '#A8623E',
+  walnut: '#6B4630',
+  shadow: '#2E1D13',
+};

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { usePrompts } from '@/stores/prompts';
 import { COLUMN_WIDTH, RADIUS, SPACE, useColors } from '@/theme';
 
 import { IconAction } from './IconAction';
@@ -40,6 +41,7 @@ export function BottomSheet({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const covered = useKeyboardOpen() ? 0 : insets.bottom;
+  const asking = usePrompts(({ questions }) => questions.length > 0);
   if (!open) return null;
 
   const look = {
@@ -48,7 +50,7 @@ export function BottomSheet({
     marginTop: insets.top + SPACE.xl,
   };
   return (
-    <Overlay label={title} onDismiss={onClose} style={styles.bottom}>
+    <Overlay label={title} onDismiss={onClose} behind={asking} style={styles.bottom}>
       <View
         style={[styles.sheet, look, !scroll && styles.fill]}
         onAccessibilityEscape={onClose}

@@ -16,11 +16,13 @@ import { KeyboardFrame } from './KeyboardFrame';
 interface Props {
   label: string;
   onDismiss: () => void;
+  /** Another overlay is in front. Only a browser needs telling: on a phone that one is its child. */
+  behind?: boolean;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function Overlay({ label, onDismiss, style, children }: Props) {
+export function Overlay({ label, onDismiss, behind, style, children }: Props) {
   const backgroundColor = useColors().scrim;
   return (
     <Modal
@@ -30,6 +32,7 @@ export function Overlay({ label, onDismiss, style, children }: Props) {
       // The browser's modal takes focus and its role only once an animation has ended.
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       aria-label={label}
+      aria-hidden={Platform.OS === 'web' && behind}
       onRequestClose={onDismiss}
     >
       <KeyboardFrame style={[styles.fill, { backgroundColor }, style]}>

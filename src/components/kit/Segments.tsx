@@ -1,12 +1,13 @@
 // Two to four choices side by side, in the platform's segmented control.
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
 import { useEffect, useRef } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { feelTap } from '@/services/haptics';
 import { CONTROL_HEIGHT, FONT, RADIUS, TEXT, useColors } from '@/theme';
 
 import { FieldFrame } from './fieldFrame';
+import { markChosenSegment } from './segmentState';
 import type { ChoiceProps } from './types';
 
 interface Props<Value> extends ChoiceProps<Value> {
@@ -29,15 +30,7 @@ export function Segments<Value>({
   const labels = options.map((option) => option.label);
   const selectedIndex = options.findIndex((option) => option.value === value);
 
-  // The library tells phones which segment is chosen, but not browsers.
-  useEffect(() => {
-    if (Platform.OS !== 'web') return;
-    (group.current as unknown as HTMLElement)
-      .querySelectorAll('[role=button]')
-      .forEach((segment, index) =>
-        segment.setAttribute('aria-pressed', `${index === selectedIndex}`),
-      );
-  }, [selectedIndex, options.length]);
+  useEffect(() => markChosenSegment(group.current, selectedIndex), [selectedIndex]);
 
   const font = {
     fontFamily: FONT.semibold,

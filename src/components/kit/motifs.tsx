@@ -89,8 +89,7 @@ function DimensionLine({ x, y, length, upright, text }: DimensionProps) {
 
 /** A dimensioned elevation of a sideboard, for the pages before the Workshop. */
 export function SideboardDrawing() {
-  const { page } = useColors();
-  const front = { stroke: page, strokeWidth: 2, rx: 1.5 };
+  const front = { stroke: TIMBER.shadow, strokeWidth: 2, rx: 1.5 };
   return (
     <View aria-hidden style={styles.hero}>
       <Svg width="100%" height="100%" viewBox="0 0 320 164" preserveAspectRatio="xMinYMid meet">
