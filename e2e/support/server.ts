@@ -15,11 +15,13 @@ export interface RunningServer {
 interface Options {
   /** The server's entry file; by default this checkout's build. */
   entry?: string;
+  args?: string[];
   env?: Record<string, string>;
 }
 
 export async function startServer({
   entry = 'dist/server/main.mjs',
+  args = [],
   env,
 }: Options = {}): Promise<RunningServer> {
   const folder = mkdtempSync(path.join(tmpdir(), 'furniture-e2e-'));
@@ -30,7 +32,7 @@ export async function startServer({
     DATA_DIR: path.join(folder, 'data'),
     ...env,
   };
-  const child = spawn(process.execPath, [path.resolve(entry)], {
+  const child = spawn(process.execPath, [path.resolve(entry), ...args], {
     cwd: folder,
     env: settings as unknown as NodeJS.ProcessEnv,
     stdio: ['ignore', 'pipe', 'inherit'],
