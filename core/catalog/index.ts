@@ -1,0 +1,3 @@
+// The supplier's catalog: finding a material, and how far to trust its price.
+export * from './search';
+export * from './staleness';
