@@ -6,7 +6,7 @@ import path from 'node:path';
 
 const onPath = ['chromium', 'chromium-browser', 'google-chrome']
   .flatMap((name) =>
-    (process.env.PATH ?? '').split(path.delimiter).map((folder) => path.join(folder, name)),
+    (process.env.PATH ?? '').split(path.delimiter).map((folder: string) => path.join(folder, name)),
   )
   .find((file) => existsSync(file));
 

@@ -5,6 +5,7 @@ import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Layers from 'lucide-react-native/icons/layers';
 import Package from 'lucide-react-native/icons/package';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
+import { enableScreens } from 'react-native-screens';
 
 import type { Glyph } from '@/components/kit';
 import { AnalyticsScreen } from '@/screens/AnalyticsScreen';
@@ -16,6 +17,9 @@ import { WorkshopScreen } from '@/screens/WorkshopScreen';
 
 import { guardScreen } from './CrashGuard';
 import { GlassTabBar } from './GlassTabBar';
+
+// Off by default in a browser, where the keyboard would then reach the tabs that are hidden.
+enableScreens();
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -32,7 +36,7 @@ export function MainTabs() {
     <Tabs.Navigator
       backBehavior="history"
       screenLayout={guardScreen}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenOptions={{ headerShown: false }}
       tabBar={(props) => <GlassTabBar {...props} />}
     >
       <Tabs.Screen name="Workshop" component={WorkshopScreen} options={withIcon(PencilRuler)} />

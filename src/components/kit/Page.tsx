@@ -81,7 +81,7 @@ export function Page(props: Props) {
       style={[styles.fill, { backgroundColor: colors.page, paddingTop: insets.top }]}
       testID={props.testID}
     >
-      {(isTab || hero) && !keyboardOpen ? <BoardBand /> : null}
+      {showsBack || keyboardOpen ? null : <BoardBand />}
       {hero ? null : (
         <Stack gap={SPACE.sm} style={[columnStyle, styles.top]}>
           {titleBar}
