@@ -14,10 +14,18 @@ const APPLE_TYPES: Record<string, string> = {
   'text/csv': 'public.comma-separated-values-text',
 };
 
+const sharedFolder = () => new Directory(Paths.cache, 'shared');
+
+/** Removes the copies that sharing left in the cache, when an account leaves the device. */
+export function forgetSharedFiles(): void {
+  const folder = sharedFolder();
+  if (folder.exists) folder.delete();
+}
+
 export async function shareFile({ name, mime, bytes }: SharedFile): Promise<void> {
   if (!(await isAvailableAsync())) throw new Error('This device cannot share files.');
   // The file outlives this call, because the receiving app may read it later.
-  const folder = new Directory(Paths.cache, 'shared');
+  const folder = sharedFolder();
   folder.create({ idempotent: true });
   const file = new File(folder, name);
   file.create({ overwrite: true });

@@ -11,6 +11,9 @@ function download(file: File): void {
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_GRACE_MS);
 }
 
+/** A browser keeps no copy of its own. */
+export function forgetSharedFiles(): void {}
+
 export async function shareFile({ name, mime, bytes }: SharedFile): Promise<void> {
   const file = new File([new Uint8Array(bytes)], name, { type: mime });
   if (!navigator.canShare?.({ files: [file] })) return download(file);

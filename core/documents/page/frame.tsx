@@ -34,8 +34,8 @@ function styleSheet(footer: string): string {
 @bottom-left{content:${cssString(footer)};${foot}}
 @bottom-right{content:counter(page) " / " counter(pages);white-space:nowrap;${foot}}}
 html{-webkit-print-color-adjust:exact;print-color-adjust:exact;-webkit-text-size-adjust:none}
-body{margin:0;width:${A4.contentWidth}pt;font-family:${FAMILIES.body},sans-serif}
-p{margin:0;overflow-wrap:anywhere;white-space:pre-line}
+body{margin:0;text-align:left;width:${A4.contentWidth}pt;font-family:${FAMILIES.body},sans-serif}
+p{margin:0;overflow-wrap:anywhere;white-space:pre-line;unicode-bidi:plaintext}
 table{border-collapse:collapse;table-layout:fixed}
 tr{break-inside:avoid}thead{break-inside:avoid}
 svg,img{display:inline-block;vertical-align:top}`;

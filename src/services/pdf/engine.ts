@@ -6,6 +6,7 @@ import { printToFileAsync } from 'expo-print';
 import { A4 } from '@core/documents/paper';
 
 import { DOCUMENT_FONTS } from './fonts';
+import { withPageNumbers } from './pageNumbers';
 
 async function fontFaces(): Promise<string> {
   const faces = DOCUMENT_FONTS.map(async ({ family, weight, asset }) => {
@@ -30,7 +31,9 @@ export async function makePdf(html: string): Promise<Uint8Array> {
   });
   const file = new File(uri);
   try {
-    return await file.bytes();
+    const pdf = await file.bytes();
+    // A document without page numbers is better than none.
+    return await withPageNumbers(pdf).catch(() => pdf);
   } finally {
     file.delete();
   }

@@ -1,0 +1,49 @@
+// Shows a drawing, as large as fits the width it is given and its height.
+import { View } from 'react-native';
+import Svg, { Path, Text } from 'react-native-svg';
+
+import { FONT, useColors } from '@/theme';
+import { pathAttributes, textAttributes, type Drawing, type Inks } from '@core/documents/drawing';
+
+import { SCREEN_INKS } from './inks';
+
+interface Props {
+  drawing: Drawing;
+  /** What a screen reader says. Without one the drawing is decoration. */
+  label?: string;
+  /** Without it the drawing keeps its proportions at the full width. */
+  height?: number;
+  /** In place of the theme's. */
+  inks?: Inks;
+  testID?: string;
+}
+
+export function DrawingView({ drawing, label, height, inks, testID }: Props) {
+  const { scheme } = useColors();
+  const colours = inks ?? SCREEN_INKS[scheme];
+  return (
+    <View
+      testID={testID}
+      style={height ? { height } : { aspectRatio: drawing.width / drawing.height }}
+      {...(label
+        ? { accessible: true, role: 'img', 'aria-label': label }
+        : { 'aria-hidden': true })}
+    >
+      <Svg width="100%" height="100%" viewBox={`0 0 ${drawing.width} ${drawing.height}`}>
+        {drawing.shapes.map((shape, index) =>
+          shape.kind === 'path' ? (
+            <Path key={index} {...pathAttributes(shape, colours)} />
+          ) : (
+            <Text
+              key={index}
+              {...textAttributes(shape, colours)}
+              fontFamily={shape.bold ? FONT.semibold : FONT.regular}
+            >
+              {shape.text}
+            </Text>
+          ),
+        )}
+      </Svg>
+    </View>
+  );
+}
