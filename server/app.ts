@@ -1,0 +1,63 @@
+// Builds the API from its features. It does not listen, open a database or start a timer.
+import { constants } from 'node:zlib';
+import { LIMITS } from '@core/records';
+import compress from '@fastify/compress';
+import multipart from '@fastify/multipart';
+import Fastify from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Api, Context, Feature } from './context';
+import { authRoutes } from './features/auth/routes';
+import { deletionRoutes } from './features/deletion/routes';
+import { limitRates } from './features/limits/counters';
+import { mediaRoutes } from './features/media/routes';
+import { proposalRoutes } from './features/proposals/routes';
+import { recordRoutes } from './features/records/routes';
+import { statusRoutes } from './features/status/routes';
+import { checkAccess } from './http/access';
+import { handleBodies } from './http/bodies';
+import { answerError, notFound } from './http/errors';
+import { setHeaders } from './http/headers';
+import { loggerOptions, logRequests, type LogSink } from './http/logging';
+import { describeApi } from './http/openApi';
+import { checkOrigins } from './http/origins';
+import { serveWebApp } from './http/webApp';
+import { MINUTE_MS } from './time';
+
+/** In the order in which they meet a request. */
+const GROUNDWORK = [logRequests, setHeaders, checkOrigins, handleBodies, checkAccess, limitRates];
+
+const FEATURES: Feature[] = [
+  describeApi,
+  statusRoutes,
+  authRoutes,
+  recordRoutes,
+  mediaRoutes,
+  proposalRoutes,
+  deletionRoutes,
+  serveWebApp,
+];
+
+export async function buildApp(context: Context, logSink?: LogSink): Promise<Api> {
+  const app = Fastify({
+    logger: loggerOptions(context.config, logSink),
+    disableRequestLogging: true,
+    trustProxy: context.config.trustProxy,
+    bodyLimit: LIMITS.jsonBytes,
+    // Long enough for the largest upload on a slow line.
+    requestTimeout: 15 * MINUTE_MS,
+    frameworkErrors: answerError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => {
+    throw notFound('address');
+  });
+  await app.register(multipart);
+  await app.register(compress, {
+    globalDecompression: false,
+    encodings: ['br', 'gzip'],
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } },
+  });
+  for (const add of [...GROUNDWORK, ...FEATURES]) await add(app, context);
+  return app;
+}
