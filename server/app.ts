@@ -3,13 +3,14 @@ import { constants } from 'node:zlib';
 import { LIMITS } from '@core/records';
 import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Api, Context, Feature } from './context';
 import { authRoutes } from './features/auth/routes';
 import { deletionRoutes } from './features/deletion/routes';
 import { limitRates } from './features/limits/counters';
 import { mediaRoutes } from './features/media/routes';
+import { passkeyRoutes } from './features/passkeys/routes';
 import { proposalRoutes } from './features/proposals/routes';
 import { recordRoutes } from './features/records/routes';
 import { statusRoutes } from './features/status/routes';
@@ -30,6 +31,7 @@ const FEATURES: Feature[] = [
   describeApi,
   statusRoutes,
   authRoutes,
+  passkeyRoutes,
   recordRoutes,
   mediaRoutes,
   proposalRoutes,
@@ -40,7 +42,7 @@ const FEATURES: Feature[] = [
 export async function buildApp(context: Context, logSink?: LogSink): Promise<Api> {
   const app = Fastify({
     logger: loggerOptions(context.config, logSink),
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: context.config.trustProxy,
     bodyLimit: LIMITS.jsonBytes,
     // Long enough for the largest upload on a slow line.

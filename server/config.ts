@@ -21,7 +21,9 @@ const settingsSchema = z.object({
   PORT: whole(65_535).default(3000),
   HOST: z.string().optional(),
   DATA_DIR: z.string().default('data'),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }).optional(),
+  DATABASE_URL: z
+    .url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' })
+    .optional(),
   PUBLIC_URL: z
     .url({ protocol: /^https$/, error: 'must be an https:// URL', abort: true })
     .refine((url) => new URL(url).pathname === '/', 'must have no path')
@@ -34,7 +36,10 @@ const settingsSchema = z.object({
   BACKUP_DIR: z.string().optional(),
   WEB_DIR: z.string().optional(),
   LOG_LEVEL: z
-    .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
+    .enum(
+      ['debug', 'info', 'warn', 'error', 'silent'],
+      'must be debug, info, warn, error or silent',
+    )
     .optional(),
   APPLE_APP_IDS: listOf(/^[A-Z0-9]{10}\.[\w.-]+$/, 'ids such as ABCDE12345.com.example.app'),
   ANDROID_PACKAGE: z.string().optional(),

@@ -15,7 +15,10 @@ interface Expected {
 }
 
 /** A field sent as application/json arrives parsed; any other is a string. */
-export async function readUpload(request: FastifyRequest, { fileField, what, mostBytes }: Expected) {
+export async function readUpload(
+  request: FastifyRequest,
+  { fileField, what, mostBytes }: Expected,
+) {
   if (!request.isMultipart()) {
     throw new Refusal(415, 'unsupported_type', 'Send this as multipart/form-data.');
   }

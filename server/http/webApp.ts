@@ -24,6 +24,8 @@ export const serveWebApp: Feature = async (app, { config: { webDir } }) => {
   app.get<{ Params: { '*': string } }>('/app/*', options, ({ params: { '*': path } }, reply) => {
     const caching = HASHED.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache';
     // A path with no extension is a screen of the app.
-    return reply.header('cache-control', caching).sendFile(/\.\w+$/.test(path) ? path : 'index.html');
+    return reply
+      .header('cache-control', caching)
+      .sendFile(/\.\w+$/.test(path) ? path : 'index.html');
   });
 };

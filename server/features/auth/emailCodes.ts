@@ -39,7 +39,11 @@ export async function issueCode(context: Context, email: string, log: FastifyBas
     const { code: reason, responseCode } = error as { code?: string; responseCode?: number };
     log.error({ reason, responseCode }, 'mail failed');
     await takeBackHit(db, sendsOf(email));
-    throw new Refusal(503, 'mail_failed', 'The code could not be sent. Check the address and try again.');
+    throw new Refusal(
+      503,
+      'mail_failed',
+      'The code could not be sent. Check the address and try again.',
+    );
   }
   const fresh = {
     codeHash: hashOf(email, code),

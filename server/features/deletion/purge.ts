@@ -6,7 +6,8 @@ import type { Context } from '../../context';
 import { takeStamps } from '../accounts/clock';
 import { accounts } from '../accounts/tables';
 import { forgetAddress } from '../auth/emailCodes';
-import { passkeys, sessions } from '../auth/tables';
+import { sessions } from '../auth/tables';
+import { passkeys } from '../passkeys/tables';
 import { deletionRequests } from './tables';
 
 /** Every way in ends here, and the address is free for a new account. */

@@ -23,7 +23,8 @@ export const deletionRoutes: Feature = (app, context) => {
         response: { 200: deletionRequestSchema },
       },
     },
-    async ({ accountId }) => shown(await db.transaction((tx) => closeAccount(tx, accountId, now()))),
+    async ({ accountId }) =>
+      shown(await db.transaction((tx) => closeAccount(tx, accountId, now()))),
   );
 
   app.get(

@@ -50,7 +50,10 @@ export const limitRates: Feature = async (app, { config, db, jobs, now }) => {
     private route = '';
 
     incr: FastifyRateLimitStore['incr'] = (key, done, windowMs) => {
-      countHit(db, `${this.route} ${key}`, now(), windowMs).then((count) => done(null, count), done);
+      countHit(db, `${this.route} ${key}`, now(), windowMs).then(
+        (count) => done(null, count),
+        done,
+      );
     };
 
     child(options: object) {

@@ -23,7 +23,8 @@ export function checkConsistent({ projectId, number, validUntil, snapshot }: Pro
     .flat()
     .find(({ code }) => PROBLEM_EFFECTS[code].startsWith('blocks_'));
   if (blocker) throw refuse('blocked_estimate', blocker.message);
-  if (!addsUp(snapshot)) throw refuse('wrong_total', "The proposal's lines do not add up to its total.");
+  if (!addsUp(snapshot))
+    throw refuse('wrong_total', "The proposal's lines do not add up to its total.");
 }
 
 function addsUp({ project, items, estimate }: Snapshot): boolean {
@@ -53,9 +54,12 @@ export function checkCurrent(snapshot: Snapshot, project: Project, items: Item[]
     snapshot.project.updatedAt === project.updatedAt &&
     isDeepStrictEqual(stamps(snapshot.items), stamps(items)) &&
     PRICED_FIELDS.every(
-      (key) => FOLLOWED_RATES.includes(key) || isDeepStrictEqual(snapshot.project[key], project[key]),
+      (key) =>
+        FOLLOWED_RATES.includes(key) || isDeepStrictEqual(snapshot.project[key], project[key]),
     );
   if (!isCurrent) {
-    throw staleProposal('The project changed while the proposal was made. Check it and send again.');
+    throw staleProposal(
+      'The project changed while the proposal was made. Check it and send again.',
+    );
   }
 }

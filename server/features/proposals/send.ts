@@ -36,7 +36,11 @@ export async function sendProposal(
     .select({ body: records.body })
     .from(records)
     .where(and(liveIn(projectId), ownedBy(ownerId, 'items')));
-  checkCurrent(snapshot, project, itemRows.map(({ body }) => body as Item));
+  checkCurrent(
+    snapshot,
+    project,
+    itemRows.map(({ body }) => body as Item),
+  );
   if (request.number !== (await reservedNumber(tx, projectId))) {
     throw staleProposal('Use the number that was reserved for this project.', 'number');
   }
@@ -70,7 +74,9 @@ export async function sendProposal(
 }
 
 async function checkImages(tx: Db, ownerId: string, { snapshot }: ProposalRequest): Promise<void> {
-  const ids = new Set([snapshot.maker.logoUrl, ...snapshot.photoUrls].flatMap((url) => mediaIdOf(url) ?? []));
+  const ids = new Set(
+    [snapshot.maker.logoUrl, ...snapshot.photoUrls].flatMap((url) => mediaIdOf(url) ?? []),
+  );
   const own = await ownMediaUrls(tx, ownerId, [...ids]);
   if (own.size < ids.size) throw notFound('image', 'snapshot');
 }

@@ -8,7 +8,7 @@ import { isoOf } from '../../time';
 import type { WorkingSet } from './workingSet';
 
 /** Given a write that is newer than what is stored, returns the record to store, or refuses. */
-type Rule<T> = (set: WorkingSet, incoming: T, stored: T | null, nowMs: number) => T;
+export type Rule<T> = (set: WorkingSet, incoming: T, stored: T | null, nowMs: number) => T;
 
 export const notDraft = (message: string, field?: string) =>
   new Refusal(409, 'not_draft', message, { field });
@@ -89,7 +89,11 @@ function deleteProject(set: WorkingSet, project: Project): Project {
   return project;
 }
 
-function underProject<T extends Item | PortfolioPhoto>(set: WorkingSet, child: T, stored: T | null) {
+function underProject<T extends Item | PortfolioPhoto>(
+  set: WorkingSet,
+  child: T,
+  stored: T | null,
+) {
   const project = set.get('projects', child.projectId);
   if (!project) throw notFound('project', 'projectId');
   if (stored && stored.projectId !== child.projectId) {

@@ -11,6 +11,8 @@ import { records, type StoredRecord, type StoredResource } from './tables';
 export interface Write {
   resource: WritableResource;
   record: { id: string; [field: string]: unknown };
+  /** The write adds to the stored record, so it applies on an equal stamp too. */
+  winsTie?: boolean;
 }
 
 const keyOf = (resource: StoredResource, id: string) => `${resource}/${id}`;
@@ -38,7 +40,9 @@ export class WorkingSet {
     const parents = distinct(found.map((row) => row.projectId)).filter((id) => !asked.includes(id));
     if (parents.length > 0) await set.read(tx, inArray(records.id, parents));
 
-    const doomed = writes.filter(({ resource, record }) => resource === 'projects' && record.deletedAt);
+    const doomed = writes.filter(
+      ({ resource, record }) => resource === 'projects' && record.deletedAt,
+    );
     if (doomed.length > 0) {
       const ofDoomed = inArray(records.projectId, distinct(doomed.map(({ record }) => record.id)));
       await set.read(tx, and(ofDoomed, eq(records.ownerId, ownerId), eq(records.deleted, false)));

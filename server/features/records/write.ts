@@ -6,7 +6,7 @@ import { isoOf, MINUTE_MS } from '../../time';
 import { takeStamps } from '../accounts/clock';
 import { completed } from './complete';
 import { NOUNS, storeRecords } from './queries';
-import { movedByOlderWrite, RULES } from './rules';
+import { movedByOlderWrite, RULES, type Rule } from './rules';
 import { WorkingSet, type Write } from './workingSet';
 
 type Written = RecordOf<WritableResource>;
@@ -65,13 +65,12 @@ function apply(set: WorkingSet, write: Write, nowMs: number): void {
   }
 
   const stored = set.get(resource, record.id);
-  if (!stored || incoming.updatedAt > stored.updatedAt) {
-    set.put(resource, byRule(resource, set, incoming, stored, nowMs));
+  const ties = write.winsTie && incoming.updatedAt === stored?.updatedAt;
+  if (!stored || ties || incoming.updatedAt > stored.updatedAt) {
+    const rule = RULES[resource] as Rule<Written>;
+    set.put(resource, rule(set, incoming, stored, nowMs));
   } else if (resource === 'projects') {
     const moved = movedByOlderWrite(stored as Project, incoming as Project);
     if (moved) set.put(resource, moved);
   }
 }
-
-const byRule = <R extends WritableResource>(resource: R, ...given: Parameters<(typeof RULES)[R]>) =>
-  (RULES[resource] as (...all: typeof given) => RecordOf<R>)(...given);
