@@ -5,6 +5,7 @@ import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import Fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { dailyBackups } from './backup/daily';
 import type { Api, Context, Feature } from './context';
 import { authRoutes } from './features/auth/routes';
 import { deletionRoutes } from './features/deletion/routes';
@@ -37,6 +38,7 @@ const FEATURES: Feature[] = [
   proposalRoutes,
   deletionRoutes,
   serveWebApp,
+  dailyBackups,
 ];
 
 export async function buildApp(context: Context, logSink?: LogSink): Promise<Api> {
