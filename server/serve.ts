@@ -32,7 +32,10 @@ export async function serve(config: Config, { db, tidy }: OpenDatabase): Promise
   await signalled;
   app.log.info('stopping');
   const cutOff = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+  // A connection that was busy when closing began would otherwise stay open for reuse.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
   await Promise.all([app.close(), jobs.stop()]);
+  clearInterval(sweep);
   clearTimeout(cutOff);
 }
 

@@ -1,13 +1,12 @@
 // How request bodies are checked and replies are written.
 import type { z } from 'zod';
 import type { Feature } from '../context';
-import { refusalOfIssues } from './errors';
+import { parseOrRefuse } from './errors';
 
 export const handleBodies: Feature = (app) => {
-  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
-    const result = schema.safeParse(input);
-    return result.success ? { value: result.data } : { error: refusalOfIssues(result.error) };
-  });
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => ({
+    value: parseOrRefuse(schema, input),
+  }));
   // Reply schemas type the handlers and fill the OpenAPI document. What is stored was checked
   // on its way in, so it is not checked again on its way out.
   app.setSerializerCompiler(() => (data) => JSON.stringify(data));

@@ -33,8 +33,11 @@ export function refusalOfIssues({ issues: [issue] }: z.ZodError): Refusal {
   return invalid(issue?.message ?? 'The request is not valid.', issue?.path.join('.') || undefined);
 }
 
+/** Only the first fault is reported, and listing all of a hostile body's would take gigabytes. */
+const FIRST_FAULT: z.core.ParseContextInternal<z.core.$ZodIssue> = { abortEarly: true };
+
 export function parseOrRefuse<T extends z.ZodType>(schema: T, input: unknown): z.output<T> {
-  const result = schema.safeParse(input);
+  const result = schema.safeParse(input, FIRST_FAULT);
   if (!result.success) throw refusalOfIssues(result.error);
   return result.data;
 }

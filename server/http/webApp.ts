@@ -20,12 +20,17 @@ export const serveWebApp: Feature = async (app, { config: { webDir } }) => {
     return;
   }
 
-  await app.register(files, { root: webDir, serve: false, cacheControl: false });
-  app.get<{ Params: { '*': string } }>('/app/*', options, ({ params: { '*': path } }, reply) => {
-    const caching = HASHED.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache';
-    // A path with no extension is a screen of the app.
-    return reply
-      .header('cache-control', caching)
-      .sendFile(/\.\w+$/.test(path) ? path : 'index.html');
+  await app.register(files, {
+    root: webDir,
+    serve: false,
+    cacheControl: false,
+    setHeaders(response, file) {
+      const caching = HASHED.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache';
+      response.setHeader('cache-control', caching);
+    },
   });
+  // A path with no extension is a screen of the app.
+  app.get<{ Params: { '*': string } }>('/app/*', options, ({ params: { '*': path } }, reply) =>
+    reply.sendFile(/\.\w+$/.test(path) ? path : 'index.html'),
+  );
 };
