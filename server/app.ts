@@ -14,6 +14,7 @@ import { mediaRoutes } from './features/media/routes';
 import { passkeyRoutes } from './features/passkeys/routes';
 import { proposalRoutes } from './features/proposals/routes';
 import { recordRoutes } from './features/records/routes';
+import { rowRoutes } from './features/rows/routes';
 import { statusRoutes } from './features/status/routes';
 import { checkAccess } from './http/access';
 import { handleBodies } from './http/bodies';
@@ -34,6 +35,7 @@ const FEATURES: Feature[] = [
   authRoutes,
   passkeyRoutes,
   recordRoutes,
+  rowRoutes,
   mediaRoutes,
   proposalRoutes,
   deletionRoutes,
