@@ -10,12 +10,15 @@ import type { Api, Context, Feature } from './context';
 import { authRoutes } from './features/auth/routes';
 import { deletionRoutes } from './features/deletion/routes';
 import { limitRates } from './features/limits/counters';
+import { materialRoutes } from './features/materials/routes';
 import { mediaRoutes } from './features/media/routes';
+import { orderRoutes } from './features/orders/routes';
 import { passkeyRoutes } from './features/passkeys/routes';
 import { proposalRoutes } from './features/proposals/routes';
 import { recordRoutes } from './features/records/routes';
 import { rowRoutes } from './features/rows/routes';
 import { statusRoutes } from './features/status/routes';
+import { supplierRoutes } from './features/supplier/routes';
 import { checkAccess } from './http/access';
 import { handleBodies } from './http/bodies';
 import { answerError, notFound } from './http/errors';
@@ -38,6 +41,9 @@ const FEATURES: Feature[] = [
   rowRoutes,
   mediaRoutes,
   proposalRoutes,
+  materialRoutes,
+  orderRoutes,
+  supplierRoutes,
   deletionRoutes,
   serveWebApp,
   dailyBackups,

@@ -7,6 +7,7 @@ import { takeStamps } from '../accounts/clock';
 import { accounts } from '../accounts/tables';
 import { forgetAddress } from '../auth/emailCodes';
 import { sessions } from '../auth/tables';
+import { purgeOrders } from '../orders/queries';
 import { passkeys } from '../passkeys/tables';
 import { deletionRequests } from './tables';
 
@@ -26,13 +27,14 @@ export async function closeAccount(tx: Db, ownerId: string, nowMs: number) {
   return request!;
 }
 
-export async function purgeClosedAccounts({ db }: Context): Promise<void> {
+export async function purgeClosedAccounts({ db, now }: Context): Promise<void> {
   const pending = await db
     .select()
     .from(deletionRequests)
     .where(eq(deletionRequests.status, 'pending'));
   for (const { id, ownerId } of pending) {
     await db.transaction(async (tx) => {
+      if (!(await purgeOrders(tx, ownerId, now()))) return;
       // Every table with an `owner()` column follows its account.
       await tx.delete(accounts).where(eq(accounts.id, ownerId));
       await tx.update(deletionRequests).set({ status: 'done' }).where(eq(deletionRequests.id, id));

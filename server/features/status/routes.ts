@@ -1,6 +1,7 @@
 // What the server tells anyone: whether it is ready, and which stand-ins it has.
 import { serverInfoSchema } from '@core/records/auth';
 import { sql } from 'drizzle-orm';
+import { paymentsFor } from '../../adapters/payment';
 import type { Feature } from '../../context';
 import { PUBLIC } from '../../http/access';
 import { Refusal } from '../../http/errors';
@@ -30,7 +31,7 @@ export const statusRoutes: Feature = (app, { config, db }) => {
       mode: config.mode,
       signInCode: config.mode === 'local' ? STAND_IN_CODE : null,
       testCards: config.mode !== 'production',
-      paymentsAvailable: config.mode !== 'production',
+      paymentsAvailable: paymentsFor(config) !== null,
       deliveryMinor: config.deliveryMinor,
     }),
   );
