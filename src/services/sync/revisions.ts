@@ -1,0 +1,98 @@
+// Carries edits that reached a project after it was sent into its draft revision.
+import { draftRevision, revisedId, type ProjectContents } from '@core/projects';
+import { PRICED_FIELDS, type Pricing, type Project } from '@core/records';
+
+import type { SyncContext } from './context';
+import { enqueue } from './edits';
+import { dropEntry, type Replica } from './replica';
+import type { Edit, QueuedWrite } from './types';
+
+/**
+ * The writes that copy a project into its next revision. Each keeps its original's stamp, so that
+ * a second device making the same copy cannot overwrite the first one's edits of it.
+ */
+export function revisionEdits(contents: ProjectContents, now: string): Edit[] {
+  const copy = draftRevision(contents, now);
+  const copied = (resource: Edit['resource'], record: object, original?: { updatedAt: string }) =>
+    ({ resource, record: { ...record, updatedAt: original?.updatedAt }, keepStamp: true }) as Edit;
+  return [
+    copied('projects', copy.project, contents.project),
+    ...copy.items.map((item, index) => copied('items', item, contents.items[index])),
+    ...copy.photos.map((photo, index) => copied('portfolio-photos', photo, contents.photos[index])),
+  ];
+}
+
+export function lateEdits(replica: Replica): QueuedWrite[] {
+  return replica.queue.entries().filter((e) => e.refusal?.code === 'not_draft') as QueuedWrite[];
+}
+
+/** Call after a pull. Returns whether it queued anything. */
+export async function carryLateEdits(context: SyncContext): Promise<boolean> {
+  const { replica } = context;
+  let carried = false;
+  for (const entry of lateEdits(replica)) {
+    await replica.commit(() => {
+      const edits = replica.queue.at(entry.position) && carriedEdits(context, entry);
+      if (!edits) return [];
+      carried = true;
+      return [...enqueue(context, edits), dropEntry(entry)];
+    });
+  }
+  return carried;
+}
+
+/** Null leaves the entry parked, for a person to decide. */
+function carriedEdits({ replica, clock }: SyncContext, entry: QueuedWrite): Edit[] | null {
+  if (entry.resource !== 'items' && entry.resource !== 'projects') return null;
+  const projectId = entry.resource === 'items' ? entry.record.projectId : entry.record.id;
+  const sent = storedProject(replica, projectId);
+  if (!sent || (entry.resource === 'projects' && entry.record.deletedAt)) return null;
+
+  const edits: Edit[] = [];
+  if (entry.resource === 'projects') {
+    // Its name, notes and status still belong to the project itself.
+    const record = { ...entry.record, ...pricingOf(sent) };
+    edits.push({ resource: 'projects', record, keepStamp: true });
+    if (!entry.repriced) return edits;
+  }
+
+  let [older, targetId] = [sent, revisedId(entry.record.id)];
+  let draft = replica.live('projects', revisedId(older.id));
+  while (draft && draft.status !== 'draft') {
+    [older, targetId] = [draft, revisedId(targetId)];
+    draft = replica.live('projects', revisedId(older.id));
+  }
+  if (draft) {
+    const theirs = replica.live(entry.resource, targetId);
+    if (theirs && theirs.updatedAt >= entry.record.updatedAt) return edits;
+  } else {
+    const copy = revisionEdits(storedContents(replica, older), clock.now());
+    edits.push(...copy);
+    draft = copy[0]?.record as Project;
+  }
+
+  const { updatedAt } = entry.record;
+  const record =
+    entry.resource === 'items'
+      ? { ...entry.record, id: targetId, projectId: draft.id }
+      : { ...draft, ...pricingOf(entry.record), updatedAt };
+  return [...edits, { resource: entry.resource, record, keepStamp: true } as Edit];
+}
+
+function storedProject(replica: Replica, id: string): Project | undefined {
+  const project = replica.stored('projects', id) as Project | undefined;
+  return project && !project.deletedAt && project.status !== 'draft' ? project : undefined;
+}
+
+function storedContents(replica: Replica, project: Project): ProjectContents {
+  const belongs = ({ projectId }: { projectId: string }) => projectId === project.id;
+  return {
+    project,
+    items: replica.storedLive('items').filter(belongs),
+    photos: replica.storedLive('portfolio-photos').filter(belongs),
+  };
+}
+
+function pricingOf(project: Project): Pricing {
+  return Object.fromEntries(PRICED_FIELDS.map((field) => [field, project[field]])) as Pricing;
+}
