@@ -1,7 +1,7 @@
 // Who is signed in on this device, and every way that this begins or ends.
 import type { DeletionRequest, Profile } from '@core/records';
+import { signInReplySchema, type SignInReply } from '@core/records/auth';
 import { AppState } from 'react-native';
-import { z } from 'zod';
 import { create } from 'zustand';
 
 import { api, apiFor, setApiListeners } from '@/services/api';
@@ -22,8 +22,8 @@ import { setOnline } from './connection';
 import { openAccountOrNull } from './openAccount';
 import { serverClock } from './records';
 
-const signInSchema = z.object({ token: z.string(), accountId: z.string(), email: z.string() });
-type SignIn = z.infer<typeof signInSchema>;
+const signInSchema = signInReplySchema.omit({ profile: true });
+type SignIn = Omit<SignInReply, 'profile'>;
 
 /** Why the Sign-in screen is showing, when there is something to say. */
 export type Farewell =
@@ -66,7 +66,7 @@ export function startSession(): Promise<void> {
   }).catch(cannotOpen);
 }
 
-export function beginSession(reply: SignIn & { profile: Profile | null }): Promise<void> {
+export function beginSession(reply: SignInReply): Promise<void> {
   return inTurn(async () => {
     const signIn = signInSchema.parse(reply);
     await leave(null);
