@@ -37,16 +37,17 @@ export function unpark(entry: QueueEntry): Change {
   return putEntry({ ...entry, refusal: undefined });
 }
 
-/** The entries that cannot be stored before the given record or image is. */
-export function dependantsOf(replica: Replica, { record: { id } }: QueueEntry): QueueEntry[] {
+/** Whether the server must have the record or image with this id before it takes the entry. */
+export function dependsOn({ resource, record }: QueueEntry, id: string): boolean {
   const url = `/media/${id}`;
-  return replica.queue.entries().filter((entry) => {
-    if (entry.resource === 'items') return entry.record.projectId === id;
-    if (entry.resource === 'projects') return entry.record.clientId === id;
-    if (entry.resource === 'profiles') return entry.record.logoUrl === url;
-    if (entry.resource !== 'portfolio-photos') return false;
-    return entry.record.projectId === id || entry.record.url === url;
-  });
+  if (resource === 'items') return record.projectId === id;
+  if (resource === 'projects') return record.clientId === id || record.revisionOf === id;
+  if (resource === 'profiles') return record.logoUrl === url;
+  return resource === 'portfolio-photos' && (record.projectId === id || record.url === url);
+}
+
+export function dependantsOf(replica: Replica, { record }: QueueEntry): QueueEntry[] {
+  return replica.queue.entries().filter((entry) => dependsOn(entry, record.id));
 }
 
 /** Without a project or an image, its unsent items and photos go too. A client's projects stay. */

@@ -2,7 +2,7 @@
 import { ApiError, isPassingStatus } from '../api/errors';
 import { stampAfter } from './clock';
 import type { SyncContext } from './context';
-import { dependantsOf, unpark } from './edits';
+import { dependantsOf, dependsOn, unpark } from './edits';
 import { dropEntry, putEntry, type Change, type Replica } from './replica';
 import type { QueueEntry, QueuedUpload, QueuedWrite, Refusal } from './types';
 
@@ -12,6 +12,10 @@ const BATCH_CHARACTERS = 1_000_000;
 /** A whole request refused with one of these is at fault itself. Any other may be a proxy's doing. */
 const BAD_CONTENT = [400, 409, 413, 415, 422];
 const MOST_RESTAMPS = 3;
+const NO_RESULT = {
+  status: 502,
+  error: { code: 'no_result', message: 'The reply was cut short.' },
+};
 
 /** Resolves when only parked entries are left. Rejects, keeping the rest, when it must wait. */
 export async function pushQueue(context: SyncContext): Promise<void> {
@@ -55,8 +59,11 @@ async function pushWrites(context: SyncContext, batch: QueuedWrite[]): Promise<v
   let mustWait: ApiError | undefined;
   await replica.commit(() => {
     const wakeable = replica.queue.entries().some((entry) => entry.refusal);
+    const created = batch.filter(
+      (entry, at) => results[at]?.status === 200 && isNew(replica, entry),
+    );
     return batch.flatMap((entry, index) => {
-      const result = results[index] ?? { status: 502, error: { code: '', message: '' } };
+      const result = results[index] ?? NO_RESULT;
       if ('record' in result) {
         const kept = replica.accept(entry.resource, result.record);
         return [...kept, ...acknowledged(replica, entry, wakeable)];
@@ -64,7 +71,11 @@ async function pushWrites(context: SyncContext, batch: QueuedWrite[]): Promise<v
       if (isPassingStatus(result.status) || result.error.code === 'clock_ahead') {
         mustWait ??= new ApiError(result.status, result.error);
       }
-      return mustWait ? [] : parker(replica, { status: result.status, ...result.error })(entry);
+      const cameTooEarly = created.some(
+        ({ position, record }) => position > entry.position && dependsOn(entry, record.id),
+      );
+      if (mustWait || cameTooEarly) return [];
+      return parker(replica, { status: result.status, ...result.error })(entry);
     });
   });
   if (mustWait) throw mustWait;
@@ -91,9 +102,12 @@ function acknowledged(replica: Replica, entry: QueueEntry, wakeable: boolean): C
   const settled = replica.queue
     .of(entry.resource, entry.record.id)
     .filter((other) => other.position <= entry.position);
-  const isNew = entry.resource === 'media' || !replica.stored(entry.resource, entry.record.id);
-  const woken = wakeable && isNew ? dependantsOf(replica, entry).filter((e) => e.refusal) : [];
-  return [...woken.map(unpark), ...settled.map(dropEntry)];
+  const woken = wakeable && isNew(replica, entry) ? dependantsOf(replica, entry) : [];
+  return [...woken.filter((other) => other.refusal).map(unpark), ...settled.map(dropEntry)];
+}
+
+function isNew(replica: Replica, { resource, record }: QueueEntry): boolean {
+  return resource === 'media' || !replica.stored(resource, record.id);
 }
 
 function parker(replica: Replica, { status, code, message }: Refusal) {
