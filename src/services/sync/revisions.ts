@@ -3,51 +3,56 @@ import { draftRevision, revisedId, type ProjectContents } from '@core/projects';
 import { PRICED_FIELDS, type Pricing, type Project } from '@core/records';
 
 import type { SyncContext } from './context';
-import { enqueue } from './edits';
+import { enqueue, unpark } from './edits';
 import { dropEntry, type Replica } from './replica';
 import type { Edit, QueuedWrite } from './types';
 
 /**
- * The writes that copy a project into its next revision. Each keeps its original's stamp, so that
+ * The writes that copy a project into its next revision. They carry old stamps, so that
  * a second device making the same copy cannot overwrite the first one's edits of it.
  */
 export function revisionEdits(contents: ProjectContents, now: string): Edit[] {
   const copy = draftRevision(contents, now);
   const copied = (resource: Edit['resource'], record: object, original?: { updatedAt: string }) =>
     ({ resource, record: { ...record, updatedAt: original?.updatedAt }, keepStamp: true }) as Edit;
+  // A sent project's own stamp moves on with its status, and may pass that of an edited revision.
+  const { updatedAt, statusHistory } = contents.project;
+  const [oldest = updatedAt] = [updatedAt, ...statusHistory.map(({ at }) => at)].sort();
   return [
-    copied('projects', copy.project, contents.project),
+    copied('projects', copy.project, { updatedAt: oldest }),
     ...copy.items.map((item, index) => copied('items', item, contents.items[index])),
     ...copy.photos.map((photo, index) => copied('portfolio-photos', photo, contents.photos[index])),
   ];
 }
 
-export function lateEdits(replica: Replica): QueuedWrite[] {
-  return replica.queue.entries().filter((e) => e.refusal?.code === 'not_draft') as QueuedWrite[];
+type LateEdit = Extract<QueuedWrite, { resource: 'items' | 'projects' }>;
+
+/** A refused deletion of a project is not among them: it stays parked, for a person to decide. */
+export function lateEdits(replica: Replica): LateEdit[] {
+  return replica.queue.entries().filter((entry): entry is LateEdit => {
+    if (entry.refusal?.code !== 'not_draft') return false;
+    return entry.resource === 'items' || (entry.resource === 'projects' && !entry.record.deletedAt);
+  });
 }
 
-/** Call after a pull. Returns whether it queued anything. */
+/** Call after a pull. Returns whether it left anything to push. */
 export async function carryLateEdits(context: SyncContext): Promise<boolean> {
   const { replica } = context;
-  let carried = false;
-  for (const entry of lateEdits(replica)) {
+  const late = lateEdits(replica);
+  for (const entry of late) {
     await replica.commit(() => {
-      const edits = replica.queue.at(entry.position) && carriedEdits(context, entry);
-      if (!edits) return [];
-      carried = true;
-      return [...enqueue(context, edits), dropEntry(entry)];
+      if (!replica.queue.at(entry.position)) return [];
+      const projectId = entry.resource === 'items' ? entry.record.projectId : entry.record.id;
+      const sent = storedProject(replica, projectId);
+      // The project has been deleted since the refusal, so the server's answer is now another.
+      if (!sent) return [unpark(entry)];
+      return [...enqueue(context, carriedEdits(context, entry, sent)), dropEntry(entry)];
     });
   }
-  return carried;
+  return late.length > 0;
 }
 
-/** Null leaves the entry parked, for a person to decide. */
-function carriedEdits({ replica, clock }: SyncContext, entry: QueuedWrite): Edit[] | null {
-  if (entry.resource !== 'items' && entry.resource !== 'projects') return null;
-  const projectId = entry.resource === 'items' ? entry.record.projectId : entry.record.id;
-  const sent = storedProject(replica, projectId);
-  if (!sent || (entry.resource === 'projects' && entry.record.deletedAt)) return null;
-
+function carriedEdits({ replica, clock }: SyncContext, entry: LateEdit, sent: Project): Edit[] {
   const edits: Edit[] = [];
   if (entry.resource === 'projects') {
     // Its name, notes and status still belong to the project itself.

@@ -65,7 +65,8 @@ export async function runWorld({ server, account, seed, time, tally }) {
       onChange(_view, queue) {
         for (const { record } of queue) {
           const edit = device.lastEdits.get(record.id);
-          if (edit && edit.mark === markOf(record)) edit.stamp = record.updatedAt;
+          const restamped = edit?.mark === markOf(record) && record.updatedAt < edit?.stamp;
+          if (restamped) edit.stamp = record.updatedAt;
         }
       },
     });
