@@ -1,29 +1,35 @@
 // A device under Node: the app's own engine, client and transport over storage held in memory.
+import type { AxiosAdapter, AxiosResponse } from 'axios';
+import type { FastifyInstance } from 'fastify';
+
 import { createApiClient } from '../../../api/client';
 import { postForm } from '../../../api/multipart.web';
-import { StorageError } from '../../../storage/types';
+import { StorageError, type Disk, type FileShelf } from '../../../storage/types';
 import { ServerClock } from '../../clock';
-import { SyncEngine } from '../../engine';
+import { SyncEngine, type EngineOptions } from '../../engine';
 import { httpTransport } from '../../transport';
+
+/** `otherTab` gives the same storage as a second tab sees it. */
+type MemoryDisk = Disk & { rows: Map<string, string>; otherTab(): MemoryDisk };
 
 /** `onWrite` may answer 'nothing' or 'sets' to cut a write short, as a full or killed phone does. */
 export function memoryDisk(rows = new Map<string, string>(), onWrite = (): unknown => null) {
-  const under = (prefix) => [...rows].filter(([key]) => key.startsWith(prefix));
-  const watchers = new Set();
-  let lock = Promise.resolve();
-  const view = (self = {}) => ({
+  const under = (prefix: string) => [...rows].filter(([key]) => key.startsWith(prefix));
+  const watchers = new Map<object, (keys: string[]) => void>();
+  let lock: Promise<unknown> = Promise.resolve();
+  const tab = (self = {}): MemoryDisk => ({
     rows,
-    /** The same storage as a second tab sees it. */
-    otherTab: () => view(),
+    otherTab: () => tab(),
     get: async (key) => rows.get(key) ?? null,
     entries: async (prefix) => under(prefix),
     async write(changes) {
       const cut = onWrite();
-      if (cut !== 'nothing')
-        for (const [key, text] of changes) text !== null && rows.set(key, text);
+      for (const [key, text] of changes) {
+        if (text !== null && cut !== 'nothing') rows.set(key, text);
+      }
       if (cut) throw new StorageError(cut);
       for (const [key, text] of changes) if (text === null) rows.delete(key);
-      for (const other of watchers) if (other !== self) other.hear(changes.map(([key]) => key));
+      for (const [other, hear] of watchers) if (other !== self) hear(changes.map(([key]) => key));
     },
     clear: async (prefix) => under(prefix).forEach(([key]) => rows.delete(key)),
     exclusive(_name, task) {
@@ -32,41 +38,55 @@ export function memoryDisk(rows = new Map<string, string>(), onWrite = (): unkno
       return done;
     },
     watch(hear) {
-      watchers.add(Object.assign(self, { hear }));
+      watchers.set(self, hear);
       return () => watchers.delete(self);
     },
   });
-  return view();
+  return tab();
 }
 
-export function memoryFiles() {
+export function memoryFiles(): FileShelf {
   const files = new Map<string, Uint8Array>();
   return {
     read: async (key) => files.get(key) ?? null,
     write: async (key, bytes) => void files.set(key, bytes),
     remove: async (key) => void files.delete(key),
+    uri: async () => null,
+    clear: async () => files.clear(),
   };
 }
 
 /** An axios adapter that hands each request to the real Fastify app. */
-export const injectInto = (app) => async (config) => {
-  const since = config.params?.updatedSince;
-  const isForm = config.data instanceof FormData;
-  const reply = await app.inject({
-    method: config.method,
-    url: config.url,
-    query: since ? { updatedSince: since } : {},
-    payload: config.data,
-    headers: isForm
-      ? { authorization: config.headers.get('authorization') }
-      : { ...config.headers },
-  });
-  return { status: reply.statusCode, headers: reply.headers, data: reply.body };
+export function injectInto(app: FastifyInstance): AxiosAdapter {
+  return async ({ method, url, params, data, headers }) => {
+    const reply = await app.inject({
+      method: method as 'GET',
+      url,
+      query: params?.updatedSince ? params : {},
+      payload: data,
+      headers: {
+        authorization: String(headers.get('authorization')),
+        ...(typeof data === 'string' && { 'content-type': 'application/json' }),
+      },
+    });
+    return { status: reply.statusCode, headers: reply.headers, data: reply.body } as AxiosResponse;
+  };
+}
+
+type Options = Partial<Pick<EngineOptions, 'disk' | 'files' | 'onChange'>> & {
+  url?: string;
+  adapter?: AxiosAdapter;
+  deviceNow?: () => number;
 };
+
+export type Device = Awaited<ReturnType<typeof launchDevice>>;
 
 let launches = 0;
 
-export async function launchDevice(account, options = {}) {
+export async function launchDevice(
+  account: { accountId: string; token: string },
+  options: Options,
+) {
   const { disk = memoryDisk(), files = memoryFiles(), deviceNow = Date.now } = options;
   const clock = new ServerClock(disk, deviceNow);
   await clock.load();

@@ -6,7 +6,7 @@ import { ApiError, OfflineError } from '../../../api/errors';
 import { StorageError } from '../../../storage/types';
 import { revisionEdits } from '../../revisions';
 import { injectInto, launchDevice, memoryDisk, memoryFiles } from './device';
-import { itemEdit, PIXEL_PNG, projectEdit, sendProposal } from './work';
+import { itemEdit, PIXEL_PNG, projectEdit, postProposal } from './work';
 
 const STEPS = 60;
 const HOUR_MS = 3_600_000;
@@ -144,8 +144,9 @@ export async function runWorld({ server, account, seed, time, tally }) {
     await device.engine.sync();
     const project = some(device, 'projects', isDraft);
     if (!project || !device.engine.view.itemsByProject.has(project.id)) return;
-    await sendProposal(device, project.id);
+    await postProposal(device, project.id);
     count('proposals sent');
+    await device.engine.sync();
   }
 
   const deleted = (device) => ({ deletedAt: device.clock.now() });
