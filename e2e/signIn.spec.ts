@@ -34,7 +34,7 @@ test('a bad address and a wrong code are named, and the local code is given', as
 
   await email.fill(` ${account.email.toUpperCase()} `);
   await email.press('Enter');
-  await expect(page.getByText('Use 000000.')).toBeVisible();
+  await expect(page.getByText('Use 000000')).toBeVisible();
   const code = page.getByLabel('Code', { exact: true });
   await code.fill('123456');
   await expect(page.getByRole('alert')).toContainText('code');

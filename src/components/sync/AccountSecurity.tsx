@@ -26,8 +26,8 @@ export async function confirmSignOut(): Promise<void> {
   if (unsent === 0 || (await ask(question))) await signOut();
 }
 
-async function confirmDeletion(): Promise<void> {
-  const confirmed = await ask({
+function confirmDeletion(): Promise<boolean> {
+  return ask({
     title: 'Delete your data?',
     message:
       'Your profile, clients, projects, proposals and photos are removed from the server and ' +
@@ -35,14 +35,13 @@ async function confirmDeletion(): Promise<void> {
     confirm: 'Delete everything',
     danger: true,
   });
-  if (confirmed) await deleteMyData();
 }
 
 export function AccountSecurity() {
   const email = useSession((state) => state.email);
   const passkey = useTask(enrolPasskey);
   const leaving = useTask(confirmSignOut);
-  const deletion = useTask(confirmDeletion);
+  const deletion = useTask(deleteMyData);
   const failure = ({ error }: { error: string | null }) =>
     error ? <Notice tone="danger" message={error} /> : null;
 
@@ -69,7 +68,7 @@ export function AccountSecurity() {
         kind="danger"
         label="Delete my data"
         busy={deletion.busy}
-        onPress={() => void deletion.run()}
+        onPress={async () => (await confirmDeletion()) && deletion.run()}
         testID="delete-my-data"
       />
       {failure(deletion)}

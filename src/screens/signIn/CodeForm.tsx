@@ -40,7 +40,7 @@ export function CodeForm({ email, onChangeAddress }: Props) {
   return (
     <Stack>
       {info?.signInCode ? (
-        <Notice message={`This is a local server, so no e-mail is sent. Use ${info.signInCode}.`} />
+        <Notice title={`Use ${info.signInCode}`} message="A local server sends no e-mail." />
       ) : null}
       {info?.mode === 'lan' ? (
         <Notice message="No e-mail is sent. The code is in the terminal that runs the server." />

@@ -37,7 +37,9 @@ function fateOf(edit, device, stored) {
     repriced ? version.markupPct === record.markupPct : markOf(version) === mark;
   if (versions.some(carriesIt)) return 'stored';
   if (device.engine.queue.some((entry) => ids.includes(entry.record.id))) return 'parked';
-  if (versions.some((v) => markOf(v) !== mark && v.updatedAt >= stamp)) return 'beaten';
+  // Later prices can land on a version with this mark, but a millisecond later is the edit's own echo.
+  const leadMs = (version) => Date.parse(version.updatedAt) - Date.parse(stamp);
+  if (versions.some((v) => leadMs(v) >= (markOf(v) === mark ? 2 : 0))) return 'beaten';
   return 'lost';
 }
 
