@@ -82,9 +82,16 @@ export async function closeAccount(): Promise<void> {
 }
 
 export async function eraseAccount(accountId: string): Promise<void> {
+  // Cursors first: one that outlived its records would keep them from ever being pulled again.
+  await disk.clear(`${accountPrefix(accountId)}cursor/`);
   await accountFiles(accountId).clear();
   await disk.clear(accountPrefix(accountId));
   await disk.write([[OWNERS + accountId, null]]);
+}
+
+/** If another tab erased the account, this one may have written a little more of it meanwhile. */
+export async function finishErasing(accountId: string): Promise<void> {
+  if ((await disk.get(OWNERS + accountId)) === null) await eraseAccount(accountId);
 }
 
 /** An address gets a new account id only after deletion, so its older data here is erased. */

@@ -15,6 +15,7 @@ import {
   catchUp,
   closeAccount,
   eraseAccount,
+  finishErasing,
   loadAccount,
   registerOwner,
 } from './accountLifecycle';
@@ -131,7 +132,9 @@ async function refused(token: string, code: string): Promise<void> {
 async function followVault(): Promise<void> {
   const stored = await readVault();
   if (stored && stored.token === current?.token) return;
-  if (current || !stored) await leave(null);
+  const left = current;
+  if (left || !stored) await leave(null);
+  if (left) await finishErasing(left.accountId);
   if (stored) await enter(stored, null);
   else catchUp();
 }
