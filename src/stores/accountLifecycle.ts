@@ -4,6 +4,7 @@ import { postForm } from '@/services/api/multipart';
 import { reportCrash } from '@/services/crash';
 import { accountFiles } from '@/services/files';
 import { newId } from '@/services/ids';
+import { forgetSharedFiles } from '@/services/sharing';
 import { disk } from '@/services/storage/disk';
 import { StorageError } from '@/services/storage/types';
 import { SyncEngine } from '@/services/sync/engine';
@@ -85,6 +86,7 @@ export async function eraseAccount(accountId: string): Promise<void> {
   // Cursors first: one that outlived its records would keep them from ever being pulled again.
   await disk.clear(`${accountPrefix(accountId)}cursor/`);
   await accountFiles(accountId).clear();
+  forgetSharedFiles();
   await disk.clear(accountPrefix(accountId));
   await disk.write([[OWNERS + accountId, null]]);
 }
