@@ -3,12 +3,17 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { Component, type ReactNode } from 'react';
 
 import { Blank, Page } from '@/components/kit';
+import { reportCrash } from '@/services/crash';
 
 class CrashGuard extends Component<{ children: ReactNode }, { crashed: boolean }> {
   state = { crashed: false };
 
   static getDerivedStateFromError() {
     return { crashed: true };
+  }
+
+  componentDidCatch(error: unknown) {
+    reportCrash(error);
   }
 
   render() {

@@ -23,7 +23,7 @@ export const LINKS: LinkingOptions<StackRoutes> = {
           Account: 'account',
         },
       },
-      ProfileEdit: 'account/edit',
+      ProfileEdit: 'account/edit/:part?',
       Unsent: 'unsent',
       Project: 'project/:projectId?',
       Calculator: 'project/:projectId/item/:itemId?',

@@ -10,6 +10,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+export type ProfilePart = 'business' | 'pricing' | 'cutting';
+
 export type TabRoutes = {
   Workshop: undefined;
   Catalog: undefined;
@@ -22,7 +24,7 @@ export type StackRoutes = {
   SignIn: undefined;
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  ProfileEdit: undefined;
+  ProfileEdit: { part?: ProfilePart } | undefined;
   Unsent: undefined;
   Project: { projectId?: string } | undefined;
   Calculator: { projectId: string; itemId?: string };
