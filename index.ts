@@ -1,4 +1,6 @@
 // The entry point on phones and in the browser.
+import '@/services/configureZod';
+
 import { registerRootComponent } from 'expo';
 
 import { App } from './App';
