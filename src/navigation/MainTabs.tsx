@@ -14,6 +14,7 @@ import { MyAccountScreen } from '@/screens/MyAccountScreen';
 import { OrdersScreen } from '@/screens/OrdersScreen';
 import type { TabRoutes } from '@/screens/routes';
 import { WorkshopScreen } from '@/screens/WorkshopScreen';
+import { useSupplyCart } from '@/stores/cart';
 
 import { guardScreen } from './CrashGuard';
 import { GlassTabBar } from './GlassTabBar';
@@ -32,6 +33,7 @@ function withIcon(Icon: Glyph) {
 }
 
 export function MainTabs() {
+  const cartLines = useSupplyCart((cart) => cart.lines.length);
   return (
     <Tabs.Navigator
       backBehavior="history"
@@ -40,7 +42,11 @@ export function MainTabs() {
       tabBar={(props) => <GlassTabBar {...props} />}
     >
       <Tabs.Screen name="Workshop" component={WorkshopScreen} options={withIcon(PencilRuler)} />
-      <Tabs.Screen name="Catalog" component={CatalogScreen} options={withIcon(Layers)} />
+      <Tabs.Screen
+        name="Catalog"
+        component={CatalogScreen}
+        options={{ ...withIcon(Layers), tabBarBadge: cartLines }}
+      />
       <Tabs.Screen name="Orders" component={OrdersScreen} options={withIcon(Package)} />
       <Tabs.Screen name="Analytics" component={AnalyticsScreen} options={withIcon(ChartColumn)} />
       <Tabs.Screen name="Account" component={MyAccountScreen} options={withIcon(CircleUserRound)} />
