@@ -25,7 +25,6 @@ test('an install brings only the server’s libraries', () => {
     'fraction.js',
     'nodemailer',
     'pg',
-    'proper-lockfile',
     'sharp',
     'uuid',
     'zod',
