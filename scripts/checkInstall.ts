@@ -37,10 +37,10 @@ async function sendProposal(url: string) {
   try {
     const page = await browser.newPage(PHONE);
     await signIn(page, account);
-    await page.getByText('Hall cabinet').waitFor();
+    await page.waitForLoadState('networkidle');
     await page.goto(`${url}/app/project/${project.id}/proposal`);
     const pdf = await captureFile(page, async () => {
-      await page.getByRole('button', { name: /^Send/ }).click();
+      await page.getByTestId('send-proposal').click();
       // The seeded cabinet has no edging or hardware, which Send asks about.
       await page.getByTestId('question').getByRole('button').first().click();
     });
