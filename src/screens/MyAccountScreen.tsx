@@ -14,6 +14,7 @@ import {
   Txt,
   ValueRow,
 } from '@/components/kit';
+import { LogoField } from '@/components/photos/LogoField';
 import { AccountSecurity } from '@/components/sync/AccountSecurity';
 import { useCatalog } from '@/stores/catalog';
 import { toast } from '@/stores/prompts';
@@ -58,6 +59,7 @@ export function MyAccountScreen({ navigation }: ScreenProps<'Account'>) {
     <Page title="Account">
       <Section {...heading('business')}>
         <BusinessCard profile={profile} />
+        <LogoField />
       </Section>
       <Section {...heading('pricing')}>
         <PricingCard profile={profile} />
