@@ -1,2 +1,2 @@
 // Every document's template. The app loads this file on demand, as one chunk.
-export {};
+export { proposalHtml } from './proposal';

@@ -10,7 +10,7 @@ export const SCREEN_INKS: Record<Scheme, Inks> = {
     outline: '#E3D2BA',
     label: '#CDBFB0',
     accent: dark.coral,
-    guide: dark.border,
+    guide: '#A88B73',
     front: '#4B392C',
     board: '#6B5240',
     shade: '#35281F',
