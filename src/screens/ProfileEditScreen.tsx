@@ -8,7 +8,7 @@ import { toast } from '@/stores/prompts';
 import { useRecords } from '@/stores/records';
 
 import { PROFILE_PARTS } from './profile/profileParts';
-import { saveProfile } from './profile/saveProfile';
+import { saveProfile } from '@/stores/profile';
 import { textsOf, useProfileForm } from './profile/useProfileForm';
 import type { ScreenProps } from './routes';
 

@@ -13,7 +13,7 @@ import { useSession } from '@/stores/session';
 
 import { NAME_FIELDS, NameFields } from './profile/NameFields';
 import { PRICING_FIELDS, PricingFields } from './profile/PricingFields';
-import { saveProfile } from './profile/saveProfile';
+import { saveProfile } from '@/stores/profile';
 import { useProfileForm } from './profile/useProfileForm';
 
 const HEADING = {

@@ -1,7 +1,7 @@
 // Changes some of the profile's fields and leaves the rest as they are at that moment.
 import type { Profile } from '@core/records';
 
-import { saveRecords, useRecords } from '@/stores/records';
+import { saveRecords, useRecords } from './records';
 
 export function saveProfile(changes: Partial<Profile>): Promise<void> {
   return saveRecords(() => {
