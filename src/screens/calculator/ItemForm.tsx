@@ -37,11 +37,12 @@ const Details = memo(function Details(props: {
   const unbuildable = problems.some(({ code }) => code === 'too_small');
   return (
     <>
+      <CountFields item={item} control={control} change={change} />
+      {/* Below the counts, so that a new warning never moves a button from under the thumb. */}
       <ProblemList problems={item.bodyMaterialId ? problems : []} />
       {problems.some(({ code }) => code === 'no_labour_rate') ? (
         <LabourRateField project={project} />
       ) : null}
-      <CountFields item={item} control={control} change={change} />
       <MaterialFields item={item} catalog={catalog} change={change} />
       <HardwareFields calculation={calculation} change={change} />
       <HoursField control={control} hours={estimate.labourHours} />
@@ -103,6 +104,7 @@ export function ItemForm({ project, start, isNew }: Props) {
   const total = problems.some(blocksSend)
     ? 'No price yet'
     : formatMoney(estimate.breakdown.totalMinor, project.currency);
+  const warnings = problems.filter(({ code }) => PROBLEM_EFFECTS[code] === 'warns').length;
   const trouble = save.error ?? (unreadable ? undefined : obstacle);
 
   return (
@@ -118,7 +120,7 @@ export function ItemForm({ project, start, isNew }: Props) {
             </Txt>
           ) : null}
           <Action
-            label="Save"
+            label={warnings > 0 && !obstacle ? `Save, ${warnings} to check` : 'Save'}
             amount={obstacle ? '—' : total}
             disabled={Boolean(obstacle)}
             busy={save.busy}
