@@ -16,6 +16,8 @@ interface Props {
   /** Data URIs. */
   photos: readonly string[];
   above?: number;
+  /** The most that a row may be high, in points. */
+  tallest?: number;
 }
 
 function aspectOf(dataUri: string): number {
@@ -24,10 +26,10 @@ function aspectOf(dataUri: string): number {
   return size ? size.width / size.height : 1;
 }
 
-function PhotoRow({ photos, above }: Props) {
+function PhotoRow({ photos, above, tallest = TALLEST_ROW }: Props) {
   const aspects = photos.map(aspectOf);
   const room = A4.contentWidth - GAP * (photos.length - 1);
-  const height = Math.min(TALLEST_ROW, room / aspects.reduce((sum, aspect) => sum + aspect));
+  const height = Math.min(tallest, room / aspects.reduce((sum, aspect) => sum + aspect));
   const widths = aspects.map((aspect) => aspect * height);
   return (
     <Table
@@ -46,12 +48,17 @@ function PhotoRow({ photos, above }: Props) {
   );
 }
 
-export function PhotoGrid({ photos, above }: Props) {
+export function PhotoGrid({ photos, above, tallest }: Props) {
   const starts = photos.flatMap((_, index) => (index % 2 === 0 ? index : []));
   return (
     <>
       {starts.map((start) => (
-        <PhotoRow key={start} photos={photos.slice(start, start + 2)} above={start ? 0 : above} />
+        <PhotoRow
+          key={start}
+          photos={photos.slice(start, start + 2)}
+          above={start ? 0 : above}
+          tallest={tallest}
+        />
       ))}
     </>
   );

@@ -49,7 +49,7 @@ export function ProjectPhotos({ projectId, use }: Props) {
               <Txt variant="caption" tone={photo[mark] ? 'text' : 'secondary'}>
                 {placesOf(photo)}
               </Txt>
-              <SyncMark resource="portfolio-photos" id={photo.id} />
+              <SyncMark id={photo.id} />
             </Tap>
           ))}
         </View>
