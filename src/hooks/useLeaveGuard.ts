@@ -5,21 +5,22 @@ import { Platform } from 'react-native';
 
 import { ask } from '@/stores/prompts';
 
+export const confirmDiscard = () =>
+  ask({
+    title: 'Discard your changes?',
+    message: 'What you changed here has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+    danger: true,
+  });
+
 /** Returns a function to call after a save, so that the navigation that follows is not questioned. */
 export function useLeaveGuard(dirty: boolean): () => void {
   const navigation = useNavigation();
   const allowed = useRef(false);
 
   usePreventRemove(dirty, async ({ data }) => {
-    const leave =
-      allowed.current ||
-      (await ask({
-        title: 'Discard your changes?',
-        message: 'What you changed here has not been saved.',
-        confirm: 'Discard',
-        cancel: 'Keep editing',
-        danger: true,
-      }));
+    const leave = allowed.current || (await confirmDiscard());
     if (leave) navigation.dispatch(data.action);
   });
 

@@ -38,6 +38,9 @@ const PROJECT_PATH: ProjectStatus[] = ['proposal_sent', 'accepted', 'in_producti
 export const projectSteps = (project: Project) =>
   stepsAlong(PROJECT_PATH, project, (step) => STATUS_LABELS[step]);
 
+export const projectLifeSteps = (project: Project) =>
+  stepsAlong<ProjectStatus>(['draft', ...PROJECT_PATH], project, (step) => STATUS_LABELS[step]);
+
 /** A project becomes an order when its proposal is sent. */
 export const sentAtOf = ({ statusHistory }: Project) =>
   statusHistory.find(({ status }) => status === 'proposal_sent')?.at;

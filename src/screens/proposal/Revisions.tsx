@@ -7,7 +7,12 @@ import type { Project } from '@core/records';
 
 import { useAppNavigation } from '../routes';
 
-export function Revisions({ project }: { project: Project }) {
+interface Props {
+  project: Project;
+  opens?: 'Proposal' | 'Project';
+}
+
+export function Revisions({ project, opens = 'Proposal' }: Props) {
   const navigation = useAppNavigation();
   const projects = useRecords((records) => records.projects);
   const proposals = useRecords((records) => records.proposalByProject);
@@ -25,7 +30,7 @@ export function Revisions({ project }: { project: Project }) {
               label={`Revision ${revision}`}
               hint={[STATUS_LABELS[status], sent?.number].filter(Boolean).join(' · ')}
               value={sent && formatMoney(sent.snapshot.estimate.grossMinor, currency)}
-              onPress={() => navigation.push('Proposal', { projectId: id })}
+              onPress={() => navigation.push(opens, { projectId: id })}
             />
           );
         })}
