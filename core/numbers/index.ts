@@ -1,4 +1,5 @@
 // Numbers on their way in from a keyboard and out to a reader.
+export * from './months';
 export * from './readNumber';
 export * from './sumOf';
 export * from './typedFields';

@@ -1,13 +1,12 @@
 // Dates as the screens show them, in the device's time zone.
+import { shortMonthName } from '@core/numbers';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-
-const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 /** `6 Jan 2027`, from a timestamp or a plain `2027-01-06`. */
 export function formatDay(iso: string): string {
   const date = parseISO(iso);
-  return `${date.getDate()} ${MONTHS[date.getMonth()]} ${date.getFullYear()}`;
+  return `${date.getDate()} ${shortMonthName(date.getMonth())} ${date.getFullYear()}`;
 }
 
 /** `6 Jan 2027, 14:05` */

@@ -1,0 +1,7 @@
+// The months by name, counted from 0 as `Date` counts them.
+export const MONTH_NAMES =
+  'January February March April May June July August September October November December'.split(
+    ' ',
+  );
+
+export const shortMonthName = (month: number) => MONTH_NAMES[month]?.slice(0, 3) ?? '';
