@@ -98,7 +98,7 @@ test('a published project is shared without its price, client or site photos', a
 
   expect(name).toBe('Portfolio Oak kitchen.pdf');
   expect(pdfText(bytes).replace(/\s+/g, ' ').trim()).toBe(
-    'Nowak Joinery PORTFOLIO Oak kitchen Oiled oak <b>fronts</b> & brass, made in Łódź. Nowak Joinery 1 / 1',
+    'Nowak Joinery PORTFOLIO Oak kitchen Oiled oak <b>fronts</b> & brass, made in Łódź. Nowak Joinery 1/1',
   );
   expect(await widthsOfImagesIn(bytes)).toEqual([1600, 600]);
   await expect
@@ -127,7 +127,7 @@ test('the whole portfolio has a page for each published project, until one is ta
 
   await button(page, /Bookcase/).click();
   await button(page, 'Remove from portfolio').click();
-  await expect(page.getByText('Published', { exact: true })).toBeHidden();
+  await expect(page.getByText('Not in your portfolio yet')).toBeVisible();
   await button(page, 'Back').click();
   await expect(page.getByTestId('portfolio-tile')).toHaveText(['Hall wardrobe']);
 });

@@ -17,20 +17,23 @@ interface Portfolio {
   entries: readonly PortfolioEntry[];
 }
 
-/** A 3:2 photo fills the page's width at this height. */
-const COVER_HEIGHT = 333;
+/** A 4:3 photo fills the page's width at this height. */
+const COVER_HEIGHT = 375;
+/** A few more photos fit under the cover as a strip. More than that get room of their own. */
+const STRIP = { abreast: 3, tallest: 120 };
 
 function Entry({ entry: { name, description, photos } }: { entry: PortfolioEntry }) {
+  const others = photos.slice(1);
   return (
     <>
       <Para variant={name.length > 60 ? 'heading' : 'title'} above={2}>
         {name}
       </Para>
       <PhotoGrid photos={photos.slice(0, 1)} above={10} tallest={COVER_HEIGHT} />
-      <Para tone="secondary" above={10}>
+      <Para tone="secondary" above={6}>
         {description}
       </Para>
-      <PhotoGrid photos={photos.slice(1)} above={12} />
+      <PhotoGrid photos={others} above={6} {...(others.length <= STRIP.abreast && STRIP)} />
     </>
   );
 }

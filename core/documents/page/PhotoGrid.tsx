@@ -1,5 +1,5 @@
 /** @jsxImportSource preact */
-// Photos two abreast. Each row is scaled to one height, so that nothing is cropped off a piece.
+// Photos side by side. Each row is scaled to one height, so that nothing is cropped off a piece.
 import { toByteArray } from 'base64-js';
 import { imageDimensionsFromData } from 'image-dimensions';
 
@@ -18,6 +18,7 @@ interface Props {
   above?: number;
   /** The most that a row may be high, in points. */
   tallest?: number;
+  abreast?: number;
 }
 
 function aspectOf(dataUri: string): number {
@@ -48,14 +49,14 @@ function PhotoRow({ photos, above, tallest = TALLEST_ROW }: Props) {
   );
 }
 
-export function PhotoGrid({ photos, above, tallest }: Props) {
-  const starts = photos.flatMap((_, index) => (index % 2 === 0 ? index : []));
+export function PhotoGrid({ photos, above, tallest, abreast = 2 }: Props) {
+  const starts = photos.flatMap((_, index) => (index % abreast === 0 ? index : []));
   return (
     <>
       {starts.map((start) => (
         <PhotoRow
           key={start}
-          photos={photos.slice(start, start + 2)}
+          photos={photos.slice(start, start + abreast)}
           above={start ? 0 : above}
           tallest={tallest}
         />

@@ -3,7 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Action, Field, Notice, Page, Tag } from '@/components/kit';
+import { Action, Field, Notice, Page } from '@/components/kit';
 import { ProjectPhotos } from '@/components/photos/ProjectPhotos';
 import { StoredImage } from '@/components/photos/StoredImage';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -58,8 +58,7 @@ export function EntryEditor({ project, onPublished }: Props) {
   return (
     <Page
       title={project.name}
-      subtitle="Portfolio"
-      actions={project.published && <Tag label="Published" tone="green" />}
+      subtitle={project.published ? 'Published in your portfolio' : 'Not in your portfolio yet'}
       footer={
         <>
           {error ? <Notice tone="danger" message={error} /> : null}
@@ -73,7 +72,7 @@ export function EntryEditor({ project, onPublished }: Props) {
         numberOfLines={4}
         label="Description"
         placeholder="What you made, from what, and what sets it apart"
-        hint="Shared with the project’s name and photos, so keep the client’s name out of both. Prices are never shown."
+        hint="Anyone you share with sees this, the project’s name and its photos. Never the price or the client’s details."
         value={text}
         onChangeText={setTyped}
         error={description.error?.issues[0]?.message}
