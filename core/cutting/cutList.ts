@@ -110,6 +110,14 @@ export function cutListOf(
   return Array.from(rowsByMaterial, ([material, rows]) => materialCutsOf(material, rows, saw));
 }
 
+/** One item's share of a project's list: the project's marks, with jobs of these rows alone. */
+export function cutListOfItem(cutList: CutList, itemId: string): CutList {
+  return cutList.flatMap(({ material, rows, job }) => {
+    const own = rows.filter((row) => row.itemId === itemId);
+    return own.length ? [materialCutsOf(material, own, job)] : [];
+  });
+}
+
 /** Sheets to buy by material. Left to itself it lays every job out, which blocks for a while. */
 export function sheetsToBuyOf(
   cutList: CutList,

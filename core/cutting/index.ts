@@ -1,5 +1,5 @@
 // Cutting: from a project's parts to sheet layouts, sheets to buy and a shopping list.
-export { cutListOf, sheetsToBuyOf } from './cutList';
+export { cutListOf, cutListOfItem, sheetsToBuyOf } from './cutList';
 export type { CutList, CutRow, MaterialCuts, SheetsToBuy } from './cutList';
 export * from './job';
 export { LAYOUT_VERSION, layOut, layOutInSteps, pieceCountOf } from './layOut';

@@ -14,10 +14,11 @@ interface Frame {
   footer: string;
 }
 
-function shortened(text: string): string {
+/** On one line, and cut off with an ellipsis past `most` characters. */
+export function shortened(text: string, most: number): string {
   const characters = [...text.replace(/\s+/g, ' ')];
-  if (characters.length <= FOOTER_CHARACTERS) return characters.join('');
-  return `${characters.slice(0, FOOTER_CHARACTERS - 1).join('')}…`;
+  if (characters.length <= most) return characters.join('');
+  return `${characters.slice(0, most - 1).join('')}…`;
 }
 
 /** Spells out all but letters and digits, so that no text can end the string or the style sheet. */
@@ -42,7 +43,7 @@ svg,img{display:inline-block;vertical-align:top}`;
 }
 
 export function documentHtml({ title, footer }: Frame, content: ComponentChildren): string {
-  const foot = shortened(footer);
+  const foot = shortened(footer, FOOTER_CHARACTERS);
   return `<!doctype html>${render(
     <html lang="en">
       <head>
