@@ -1,0 +1,91 @@
+// One laid-out sheet, or several identical ones: the drawing, its yield and a legend of its marks.
+import { memo, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { DrawingView } from '@/components/drawing/DrawingView';
+import { BottomSheet, Grow, Panel, Row, Stack, Tag, Tap, Txt } from '@/components/kit';
+import { COLUMN_WIDTH, SPACE } from '@/theme';
+import type { CutRow, MaterialCuts, SheetGroup } from '@core/cutting';
+import { drawSheet } from '@core/documents/sheetDrawing';
+import { counted } from '@core/numbers';
+
+import { Mark } from './pieces';
+import { rectangleText } from './wording';
+
+const ENLARGED_WIDTH = 760;
+
+interface Props {
+  cuts: MaterialCuts;
+  group: SheetGroup;
+  /** The number of the group's first sheet, among its material's. */
+  first: number;
+}
+
+function legendOf({ pieces }: SheetGroup) {
+  const counts = new Map<CutRow, number>();
+  for (const { row } of pieces) counts.set(row, (counts.get(row) ?? 0) + 1);
+  return [...counts].sort(([a], [b]) => a.mark.localeCompare(b.mark, 'en', { numeric: true }));
+}
+
+export const SheetCard = memo(function SheetCard({ cuts, group, first }: Props) {
+  const [enlarged, setEnlarged] = useState(false);
+  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * (SPACE.lg + SPACE.gap);
+  const { count, yieldPct, offcut, pieces } = group;
+  const title = count > 1 ? `Sheets ${first}–${first + count - 1}` : `Sheet ${first}`;
+  const spoken = `${title} of ${cuts.material.name}, ${counted(pieces.length, 'piece')}`;
+
+  return (
+    <Panel style={styles.card} testID="sheet">
+      <Row gap={SPACE.sm} wrap>
+        <Txt variant="subheading">{title}</Txt>
+        <Grow>{count > 1 ? <Tag label={`Cut ${count} alike`} tone="blue" /> : null}</Grow>
+        <Txt variant="label" tone="secondary">{`${yieldPct}% yield`}</Txt>
+      </Row>
+      <Tap label={`Enlarge ${spoken}`} onPress={() => setEnlarged(true)}>
+        <DrawingView drawing={drawSheet(cuts, group, { width })} />
+      </Tap>
+      <Stack gap={SPACE.xs}>
+        {legendOf(group).map(([row, pieceCount]) => (
+          <Row key={row.mark} gap={SPACE.sm}>
+            <Mark text={row.mark} />
+            <Grow>
+              <Txt variant="small" numberOfLines={1}>
+                {row.part.name}
+                <Txt variant="small" tone="secondary">{` · ${row.itemName}`}</Txt>
+              </Txt>
+            </Grow>
+            <Txt variant="label">{rectangleText(row.part)}</Txt>
+            <Txt variant="small" tone="secondary" align="right" style={styles.count}>
+              {counted(pieceCount, 'pc')}
+            </Txt>
+          </Row>
+        ))}
+      </Stack>
+      {offcut ? (
+        <Txt variant="small" tone="secondary">{`Offcut to keep: ${rectangleText(offcut)} mm`}</Txt>
+      ) : null}
+      {enlarged ? (
+        <BottomSheet
+          open
+          title={`${title}, ${cuts.material.name}`}
+          onClose={() => setEnlarged(false)}
+        >
+          <ScrollView horizontal tabIndex={0}>
+            <View style={styles.enlarged}>
+              <DrawingView
+                label={spoken}
+                drawing={drawSheet(cuts, group, { width: ENLARGED_WIDTH })}
+              />
+            </View>
+          </ScrollView>
+        </BottomSheet>
+      ) : null}
+    </Panel>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { padding: SPACE.gap },
+  count: { minWidth: 36 },
+  enlarged: { width: ENLARGED_WIDTH },
+});
