@@ -25,9 +25,7 @@ export function EdgesField({ value, onChange }: Props) {
     onChange(EDGES.filter((one) => value.includes(one) !== (one === edge)).join(','));
   return (
     <Stack gap={SPACE.xs} role="group" aria-label="Edged sides">
-      <Txt variant="label" tone="secondary">
-        Edged sides
-      </Txt>
+      <Txt variant="label">Edged sides</Txt>
       <Row gap={SPACE.md}>
         <Grow>
           <Row gap={SPACE.sm} wrap>
