@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Action, Grow, Row, Tag, Tap, Txt } from '@/components/kit';
 import { SPACE, useColors, type Tone } from '@/theme';
+import { sizeText } from '@core/documents/sheetDrawing';
 import { counted } from '@core/numbers';
 import type { PartRow } from '@core/records';
 
 import { EdgePicture } from './EdgePicture';
 import { Mark } from './pieces';
-import { rectangleText } from './wording';
 
 interface Props {
   part: PartRow;
@@ -35,7 +35,7 @@ export function PartLine(props: Props) {
   const tags = tagsOf(props);
   const spoken = [
     mark ? `${mark} ${part.name}` : part.name,
-    `${rectangleText(part)} mm`,
+    `${sizeText(part)} mm`,
     counted(qty, 'piece'),
     detail,
     part.edges ? `edged ${part.edges}` : 'no edging',
@@ -59,7 +59,7 @@ export function PartLine(props: Props) {
           </Txt>
         </Grow>
         <View style={styles.figures}>
-          <Txt variant="strong">{rectangleText(part)}</Txt>
+          <Txt variant="strong">{sizeText(part)}</Txt>
           <Txt variant="small" tone="secondary">
             {counted(qty, 'piece')}
           </Txt>
@@ -84,7 +84,7 @@ export function RemovedLine({ part, onRestore }: { part: PartRow; onRestore: () 
       <Mark />
       <Grow>
         <Txt tone="secondary" numberOfLines={2} style={styles.struck}>
-          {`${part.name}, ${rectangleText(part)}`}
+          {`${part.name}, ${sizeText(part)}`}
         </Txt>
         <Tag label="Removed" />
       </Grow>

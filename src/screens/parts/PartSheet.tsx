@@ -6,18 +6,19 @@ import { StyleSheet } from 'react-native';
 
 import { Action, BottomSheet, FormField, Notice, Row, ValueRow } from '@/components/kit';
 import { MaterialField } from '@/components/project/MaterialField';
+import { confirmDiscard } from '@/hooks/useLeaveGuard';
 import { useTask } from '@/hooks/useTask';
 import { newId } from '@/services/ids';
 import { useCatalog } from '@/stores/catalog';
 import { ask } from '@/stores/prompts';
 import { SPACE } from '@/theme';
 import { calculatedPartsOf, cutSizeOf, partsOf, withPartValues } from '@core/detailing';
+import { sizeText } from '@core/documents/sheetDrawing';
 import type { Catalog, Item, PartField, PartRow } from '@core/records';
 
 import { EdgesField } from './EdgesField';
 import { changedFields, newPartFormSchema, partFormSchema, typedValuesOf } from './partForm';
 import type { PartEdits } from './usePartEdits';
-import { rectangleText } from './wording';
 
 const SHEET_GOODS = ['board', 'back_panel'] as const;
 
@@ -33,7 +34,7 @@ function cutSizeText(item: Item, catalog: Catalog, key: string, typed: object): 
   const values = partFormSchema.safeParse({ ...typed, name: key, qty: '1' }).data;
   const rows = values && partsOf(withPartValues(item, catalog, key, values), catalog);
   const row = rows?.find((candidate) => candidate.key === key);
-  return row ? `${rectangleText(cutSizeOf(row, catalog))} mm` : '–';
+  return row ? `${sizeText(cutSizeOf(row, catalog))} mm` : '–';
 }
 
 export function PartSheet({ item, row, edits, onClose }: Props) {
@@ -60,15 +61,13 @@ export function PartSheet({ item, row, edits, onClose }: Props) {
     return task.run(() => edits.change(key, fields));
   });
 
-  const agrees = (title: string, message: string, confirm: string) =>
-    ask({ title, message, confirm, cancel: 'Keep editing', danger: true });
   async function leave() {
-    const message = 'What you changed in this row has not been saved.';
-    if (!isDirty || (await agrees('Discard your changes?', message, 'Discard'))) onClose();
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
   async function remove() {
     const message = 'You added this row, so it cannot be restored.';
-    if (row?.added && !(await agrees('Remove this part?', message, 'Remove'))) return;
+    const question = { title: 'Remove this part?', message, confirm: 'Remove', danger: true };
+    if (row?.added && !(await ask(question))) return;
     await task.run(() => edits.change(key, { qty: 0 }));
   }
 

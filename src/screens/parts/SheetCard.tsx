@@ -5,12 +5,12 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { DrawingView } from '@/components/drawing/DrawingView';
 import { BottomSheet, Grow, Panel, Row, Stack, Tag, Tap, Txt } from '@/components/kit';
 import { COLUMN_WIDTH, SPACE } from '@/theme';
-import type { CutRow, MaterialCuts, SheetGroup } from '@core/cutting';
-import { drawSheet } from '@core/documents/sheetDrawing';
+import type { MaterialCuts, SheetGroup } from '@core/cutting';
+import { drawSheet, sizeText } from '@core/documents/sheetDrawing';
+import { legendOf } from '@core/documents/workshopWords';
 import { counted } from '@core/numbers';
 
 import { Mark } from './pieces';
-import { rectangleText } from './wording';
 
 const ENLARGED_WIDTH = 760;
 
@@ -19,12 +19,6 @@ interface Props {
   group: SheetGroup;
   /** The number of the group's first sheet, among its material's. */
   first: number;
-}
-
-function legendOf({ pieces }: SheetGroup) {
-  const counts = new Map<CutRow, number>();
-  for (const { row } of pieces) counts.set(row, (counts.get(row) ?? 0) + 1);
-  return [...counts].sort(([a], [b]) => a.mark.localeCompare(b.mark, 'en', { numeric: true }));
 }
 
 export const SheetCard = memo(function SheetCard({ cuts, group, first }: Props) {
@@ -45,7 +39,7 @@ export const SheetCard = memo(function SheetCard({ cuts, group, first }: Props) 
         <DrawingView drawing={drawSheet(cuts, group, { width })} />
       </Tap>
       <Stack gap={SPACE.xs}>
-        {legendOf(group).map(([row, pieceCount]) => (
+        {legendOf(cuts.rows, group).map(({ row, qty }) => (
           <Row key={row.mark} gap={SPACE.sm}>
             <Mark text={row.mark} />
             <Grow>
@@ -54,15 +48,15 @@ export const SheetCard = memo(function SheetCard({ cuts, group, first }: Props) 
                 <Txt variant="small" tone="secondary">{` · ${row.itemName}`}</Txt>
               </Txt>
             </Grow>
-            <Txt variant="label">{rectangleText(row.part)}</Txt>
+            <Txt variant="label">{sizeText(row.part)}</Txt>
             <Txt variant="small" tone="secondary" align="right" style={styles.count}>
-              {counted(pieceCount, 'pc')}
+              {counted(qty, 'pc')}
             </Txt>
           </Row>
         ))}
       </Stack>
       {offcut ? (
-        <Txt variant="small" tone="secondary">{`Offcut to keep: ${rectangleText(offcut)} mm`}</Txt>
+        <Txt variant="small" tone="secondary">{`Offcut to keep: ${sizeText(offcut)} mm`}</Txt>
       ) : null}
       {enlarged ? (
         <BottomSheet

@@ -5,12 +5,12 @@ import { Notice, PageList, Section, Stack, Txt } from '@/components/kit';
 import { SheetSharing } from '@/components/project/SheetSharing';
 import type { ProjectView } from '@/hooks/useProjectView';
 import type { CutList, Layouts, MaterialCuts, MaterialLayout, SheetGroup } from '@core/cutting';
+import { sizeText } from '@core/documents/sheetDrawing';
 import { counted } from '@core/numbers';
 import { LIMITS } from '@core/records';
 
 import { LayoutProgress } from './LayoutProgress';
 import { SheetCard } from './SheetCard';
-import { rectangleText } from './wording';
 
 const OVERSIZE_NAMED = 5;
 
@@ -41,11 +41,11 @@ function MaterialHeading({ cuts, layout }: Entry) {
   const oversize = cuts.rows.filter((row) => row.oversize);
   const named = oversize
     .slice(0, OVERSIZE_NAMED)
-    .map(({ mark, part }) => `${mark} ${part.name} (${rectangleText(part)})`);
+    .map(({ mark, part }) => `${mark} ${part.name} (${sizeText(part)})`);
   if (oversize.length > named.length) named.push(`${oversize.length - named.length} more`);
   const facts = [
     `${counted(layout.toBuy, 'sheet')} to buy`,
-    rectangleText(cuts.job.sheet),
+    sizeText(cuts.job.sheet),
     layout.sheets > 0 && `${layout.yieldPct}% yield`,
   ];
   const byArea = `The sheets to buy include ${cuts.formulaSheets} counted by area.`;
