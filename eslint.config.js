@@ -22,7 +22,7 @@ module.exports = defineConfig([
   expo,
   { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
   prettier,
-  { settings: { 'import/resolver': { typescript: true } } },
+  { settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] } },
   {
     // The compiler checks these already, and they make the run several times slower.
     rules: {

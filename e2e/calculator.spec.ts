@@ -27,9 +27,7 @@ test('acceptance 2: a cabinet goes from the Workshop to a sent proposal in 7 tap
   }
   await expectAccessible(page);
   await save(page).click();
-  await button(page, /^Parts/)
-    .last()
-    .click();
+  await page.getByTestId('project-next').last().click();
 
   await expect.poll(async () => (await account.get('/parts')).length).toBe(6);
   const parts = await account.get('/parts');

@@ -53,7 +53,9 @@ export async function loadCatalogCache({ engine, files }: OpenAccount): Promise<
   const materials = materialsIn(text);
   if (!materials) return;
   shownText = text;
-  const fetchedAt = (engine.value(FETCHED_AT) as string | undefined) ?? null;
+  // The list is written before its time, so a restart between the two leaves only the list.
+  const fetchedAt =
+    (engine.value(FETCHED_AT) as string | undefined) ?? materials[0]?.updatedAt ?? null;
   useCatalog.setState({ ...listed(materials), fetchedAt });
 }
 
