@@ -1,13 +1,12 @@
 // `npm run -s layout -- FILE` lays out each job in a JSON file, with the app's effort, and prints
 // one JSON array of `{ms, sheets}`. docs/cutting.md describes both formats.
-import path from 'node:path';
-
 import { formulaSheets } from '@core/costing/sheets';
 import { layOut, pieceCountOf, type CutJob } from '@core/cutting';
 import { sumOf } from '@core/numbers';
 import { LIMITS, type Material } from '@core/records';
 
 import { readCutJobs } from './lib/cutJobs';
+import { printAnswers } from './lib/jsonFile';
 
 /** What the app would buy for a job that is too large to lay out. */
 function pooledNote({ sheet, parts }: CutJob): string {
@@ -27,13 +26,4 @@ function answerOf(job: CutJob, index: number) {
   }
 }
 
-try {
-  const [file, ...others] = process.argv.slice(2);
-  if (!file || others.length) throw new Error('Usage: npm run -s layout -- FILE');
-  // npm runs scripts in the package's folder; a relative path is meant from where it was typed.
-  const jobs = readCutJobs(path.resolve(process.env.INIT_CWD ?? '', file));
-  console.log(JSON.stringify(jobs.map(answerOf)));
-} catch (error) {
-  console.error((error as Error).message);
-  process.exitCode = 1;
-}
+printAnswers('layout', (file) => readCutJobs(file).map(answerOf));

@@ -8,6 +8,11 @@ import { HARDWARE_KINDS } from './material';
 const words = f.textField(LIMITS.noteLength);
 const count = z.int().min(0);
 
+// A list that is too long is refused before its entries are read. No real estimate reaches these.
+const MOST_ROWS = LIMITS.rowsPerItem + HARDWARE_KINDS.length;
+const MOST_ITEM_PROBLEMS = 8 * MOST_ROWS;
+const MOST_PROJECT_PROBLEMS = 2 * LIMITS.priceListMaterials;
+
 /** What a problem stops: saving the item, sending, or sending until the maker confirms. */
 export const PROBLEM_EFFECTS = {
   out_of_range: 'blocks_save',
@@ -50,7 +55,7 @@ const partRowSchema = partValuesSchema.extend({
   /** The edging on its edged sides, if one was chosen. */
   edgingId: f.skuField.nullable(),
   added: z.boolean(),
-  overriddenFields: z.array(z.enum(PART_FIELDS)),
+  overriddenFields: z.array(z.enum(PART_FIELDS)).max(PART_FIELDS.length),
   /** A typed size was kept through a resize that would have changed it. */
   needsCheck: z.boolean(),
 });
@@ -84,23 +89,25 @@ export type Breakdown = z.infer<typeof breakdownSchema>;
 /** Amounts of board, edging, hardware and hours are for one piece. Removed rows are left out. */
 export const itemEstimateSchema = z.object({
   itemId: f.idField,
-  parts: z.array(partRowSchema),
-  hardware: z.array(hardwareRowSchema),
-  boards: z.array(z.object({ materialId: f.skuField, areaMm2: count, sheets: count })),
-  edging: z.array(z.object({ materialId: f.skuField, lengthMm: count })),
+  parts: z.array(partRowSchema).max(MOST_ROWS),
+  hardware: z.array(hardwareRowSchema).max(MOST_ROWS),
+  boards: z
+    .array(z.object({ materialId: f.skuField, areaMm2: count, sheets: count }))
+    .max(MOST_ROWS),
+  edging: z.array(z.object({ materialId: f.skuField, lengthMm: count })).max(MOST_ROWS),
   labourHours: z.number(),
   /** One piece, with the formula's sheets. */
   costMinor: count,
   /** The whole quantity, priced on its own with the formula's sheets. */
   breakdown: breakdownSchema,
-  problems: z.array(problemSchema),
+  problems: z.array(problemSchema).max(MOST_ITEM_PROBLEMS),
 });
 export type ItemEstimate = z.infer<typeof itemEstimateSchema>;
 
 export const projectEstimateSchema = z.object({
   items: z.array(itemEstimateSchema).max(LIMITS.itemsPerProject),
   /** What the client pays for each item, in the order of `items`. */
-  lineAmountsMinor: z.array(count),
+  lineAmountsMinor: z.array(count).max(LIMITS.itemsPerProject),
   /** The items together: its total is the sum of the lines. */
   breakdown: breakdownSchema,
   /** Lines plus extras, without VAT. */
@@ -108,15 +115,22 @@ export const projectEstimateSchema = z.object({
   vatMinor: z.int(),
   grossMinor: z.int(),
   /** Per material, times quantity. `toBuy` is null until the layout is known. */
-  sheets: z.array(
-    z.object({ materialId: f.skuField, areaMm2: count, byFormula: count, toBuy: count.nullable() }),
-  ),
+  sheets: z
+    .array(
+      z.object({
+        materialId: f.skuField,
+        areaMm2: count,
+        byFormula: count,
+        toBuy: count.nullable(),
+      }),
+    )
+    .max(LIMITS.priceListMaterials),
   /** `totalMinor` under each way of counting sheets. */
   formulaTotalMinor: z.int(),
   sharedTotalMinor: z.int().nullable(),
   /** Sheets are shared and the layout is not known yet. */
   provisional: z.boolean(),
   /** The project's own problems; each item has its own. */
-  problems: z.array(problemSchema),
+  problems: z.array(problemSchema).max(MOST_PROJECT_PROBLEMS),
 });
 export type ProjectEstimate = z.infer<typeof projectEstimateSchema>;

@@ -5,6 +5,8 @@ export const LIMITS = {
   itemsPerProject: 200,
   rowsPerItem: 200,
   extrasPerProject: 50,
+  photosPerProposal: 200,
+  linesPerOrder: 500,
   piecesPerLayout: 10_000,
   nameLength: 200,
   noteLength: 10_000,

@@ -1,6 +1,7 @@
 // An order of materials from the supplier, in the catalog's currency.
 import { z } from 'zod';
 import * as f from './fields';
+import { LIMITS } from './limits';
 
 export const ORDER_STATUSES = [
   'pending_payment',
@@ -24,7 +25,7 @@ export const supplyOrderSchema = z.object({
   ...f.syncedFields,
   ownerId: f.idField,
   projectId: f.optional(f.idField),
-  lines: z.array(orderLineSchema),
+  lines: z.array(orderLineSchema).max(LIMITS.linesPerOrder),
   subtotalMinor: f.minorField,
   deliveryMinor: f.minorField,
   status: z.enum(ORDER_STATUSES),

@@ -1,9 +1,10 @@
 // What a buyer and the supplier send to make, pay and move an order.
 import { z } from 'zod';
 import * as f from './fields';
+import { LIMITS } from './limits';
 import { FULFILMENTS, orderLineSchema } from './order';
 
-export const MOST_ORDER_LINES = 500;
+export const MOST_ORDER_LINES = LIMITS.linesPerOrder;
 export const MOST_PER_LINE = 99_999;
 
 export const wantedLineSchema = orderLineSchema.pick({ materialId: true, qty: true });

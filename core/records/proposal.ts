@@ -31,8 +31,10 @@ export const snapshotSchema = z.object({
   /** In the order of the estimate's items and lines. */
   items: z.array(itemFields).min(1, 'Add an item first.').max(LIMITS.itemsPerProject),
   /** The materials the items name, at the prices of the day. */
-  materials: z.array(materialSchema),
-  photoUrls: z.array(f.mediaUrlField),
+  materials: z.array(materialSchema).max(LIMITS.priceListMaterials),
+  photoUrls: z
+    .array(f.mediaUrlField)
+    .max(LIMITS.photosPerProposal, `A proposal shows at most ${LIMITS.photosPerProposal} photos.`),
   estimate: projectEstimateSchema,
 });
 export type Snapshot = z.infer<typeof snapshotSchema>;

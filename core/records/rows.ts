@@ -9,7 +9,7 @@ export const partSchema = partValuesSchema.extend({
   ...rowFields,
   thicknessMm: z.number().optional(),
   overridden: z.boolean().optional(),
-  overriddenFields: z.array(z.enum(PART_FIELDS)).optional(),
+  overriddenFields: z.array(z.enum(PART_FIELDS)).max(PART_FIELDS.length).optional(),
 });
 export type Part = z.infer<typeof partSchema>;
 
