@@ -143,7 +143,7 @@ test('a kitchen goes through an override to the layout and both exports', async 
   await expect(row(page, 'Side').first()).toContainText(/A1.*Base unit.*720 × 560.*6 pieces/);
   await expectAccessible(page);
 
-  await button(page, 'Parts of Base unit').click();
+  await button(page, 'Parts of Base unit, quantity 3').click();
   await row(page, 'Door').click();
   await field(page, 'Part name').fill('=Door, left');
   await field(page, 'Length').fill('701');

@@ -25,7 +25,7 @@ export function ItemStrip({ items, catalog, onOpen }: Props) {
       contentContainerStyle={styles.inset}
       renderItem={({ item }) => (
         <Panel
-          label={`Parts of ${itemTitle(item)}`}
+          label={`Parts of ${itemTitle(item)}, quantity ${item.qty}`}
           onPress={() => onOpen(item.id)}
           style={styles.card}
         >

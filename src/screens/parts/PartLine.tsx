@@ -35,11 +35,11 @@ export function PartLine(props: Props) {
   const tags = tagsOf(props);
   const spoken = [
     mark ? `${mark} ${part.name}` : part.name,
-    `${sizeText(part)} mm`,
-    counted(qty, 'piece'),
     detail,
-    part.edges ? `edged ${part.edges}` : 'no edging',
+    sizeText(part),
+    counted(qty, 'piece'),
     ...tags.map(({ label }) => label),
+    part.edges ? `edged ${part.edges}` : 'no edging',
   ];
   return (
     <Tap

@@ -1,9 +1,10 @@
 // One laid-out sheet, or several identical ones: the drawing, its yield and a legend of its marks.
+import Maximize from 'lucide-react-native/icons/maximize-2';
 import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DrawingView } from '@/components/drawing/DrawingView';
-import { BottomSheet, Grow, Panel, Row, Stack, Tag, Tap, Txt } from '@/components/kit';
+import { BottomSheet, Grow, IconAction, Panel, Row, Stack, Tag, Txt } from '@/components/kit';
 import { COLUMN_WIDTH, SPACE } from '@/theme';
 import type { MaterialCuts, SheetGroup } from '@core/cutting';
 import { drawSheet, sizeText } from '@core/documents/sheetDrawing';
@@ -12,7 +13,9 @@ import { counted } from '@core/numbers';
 
 import { Mark } from './pieces';
 
-const ENLARGED_WIDTH = 760;
+const ENLARGED_WIDTH = 720;
+/** The enlarged sheet is drawn smaller and scaled up by this, so that its lettering grows too. */
+const LETTERING_SCALE = 1.35;
 
 interface Props {
   cuts: MaterialCuts;
@@ -26,18 +29,18 @@ export const SheetCard = memo(function SheetCard({ cuts, group, first }: Props) 
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * (SPACE.lg + SPACE.gap);
   const { count, yieldPct, offcut, pieces } = group;
   const title = count > 1 ? `Sheets ${first}–${first + count - 1}` : `Sheet ${first}`;
-  const spoken = `${title} of ${cuts.material.name}, ${counted(pieces.length, 'piece')}`;
+  const name = `${title} of ${cuts.material.name}`;
+  const spoken = `${name}, ${counted(pieces.length, 'piece')}`;
 
   return (
     <Panel style={styles.card} testID="sheet">
-      <Row gap={SPACE.sm} wrap>
+      <Row gap={SPACE.sm} style={styles.head}>
         <Txt variant="subheading">{title}</Txt>
-        <Grow>{count > 1 ? <Tag label={`Cut ${count} alike`} tone="blue" /> : null}</Grow>
+        <Grow>{count > 1 ? <Tag label={`Cut ${count}`} tone="blue" /> : null}</Grow>
         <Txt variant="label" tone="secondary">{`${yieldPct}% yield`}</Txt>
+        <IconAction icon={Maximize} label={`Enlarge ${name}`} onPress={() => setEnlarged(true)} />
       </Row>
-      <Tap label={`Enlarge ${spoken}`} onPress={() => setEnlarged(true)}>
-        <DrawingView drawing={drawSheet(cuts, group, { width })} />
-      </Tap>
+      <DrawingView label={spoken} drawing={drawSheet(cuts, group, { width })} />
       <Stack gap={SPACE.xs}>
         {legendOf(cuts.rows, group).map(({ row, qty }) => (
           <Row key={row.mark} gap={SPACE.sm}>
@@ -59,16 +62,12 @@ export const SheetCard = memo(function SheetCard({ cuts, group, first }: Props) 
         <Txt variant="small" tone="secondary">{`Offcut to keep: ${sizeText(offcut)} mm`}</Txt>
       ) : null}
       {enlarged ? (
-        <BottomSheet
-          open
-          title={`${title}, ${cuts.material.name}`}
-          onClose={() => setEnlarged(false)}
-        >
+        <BottomSheet open title={name} onClose={() => setEnlarged(false)}>
           <ScrollView horizontal tabIndex={0}>
             <View style={styles.enlarged}>
               <DrawingView
                 label={spoken}
-                drawing={drawSheet(cuts, group, { width: ENLARGED_WIDTH })}
+                drawing={drawSheet(cuts, group, { width: ENLARGED_WIDTH / LETTERING_SCALE })}
               />
             </View>
           </ScrollView>
@@ -80,6 +79,7 @@ export const SheetCard = memo(function SheetCard({ cuts, group, first }: Props) 
 
 const styles = StyleSheet.create({
   card: { padding: SPACE.gap },
+  head: { marginVertical: -SPACE.sm, marginRight: -SPACE.sm },
   count: { minWidth: 36 },
   enlarged: { width: ENLARGED_WIDTH },
 });

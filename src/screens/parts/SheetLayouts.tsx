@@ -84,7 +84,7 @@ export function SheetLayouts({ view }: { view: ProjectView }) {
           <Stack>
             <SheetSharing view={view} />
             <Txt variant="small" tone="secondary">
-              {`Finished sizes, with ${project.kerfMm} mm kerf and ${project.trimMm} mm trim. Tap a sheet to enlarge it.`}
+              {`Finished sizes, with ${project.kerfMm} mm kerf and ${project.trimMm} mm trim.`}
             </Txt>
           </Stack>
         ) : (
