@@ -51,7 +51,7 @@ export function Activity({ projects, period }: Props) {
           ))}
         </Panel>
       </Section>
-      <Section title="Top materials" hint="By sheet area, in those accepted or later">
+      <Section title="Top materials" hint="By sheet area in these projects, once accepted">
         <Panel style={styles.rows} testID="top-materials">
           {materials.map(({ materialId, name, areaMm2, projectCount }) => (
             <ShareRow

@@ -49,7 +49,7 @@ export function RevenueChart({ steps, currency }: Pick<Revenue, 'steps' | 'curre
           ))}
           {highest > 0 ? (
             <Text {...words} x={width} y={TOP - 6} textAnchor="end">
-              {formatMoney(highest, currency)}
+              {`Highest ${formatMoney(highest, currency)}`}
             </Text>
           ) : null}
           {steps.map(({ label, totalMinor }, index) => {
