@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, beforeEach, test } from 'node:test';
+import { setImmediate } from 'node:timers/promises';
 import { pullAll } from '../../../__tests__/support/inspect';
 import * as samples from '../../../__tests__/support/samples';
 import { startTestServer } from '../../../__tests__/support/testServer';
@@ -191,6 +192,8 @@ test('a cursor misses nothing among concurrent writers whose servers disagree on
 
   const seen = [];
   for (let last = false; !last;) {
+    // An injected GET never leaves this turn of the event loop, and the writers need the next one.
+    await setImmediate();
     last = !writing;
     seen.push(...(await pullAll(account, '/clients', seen.at(-1)?.syncedAt)));
   }
