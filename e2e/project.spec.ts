@@ -170,7 +170,7 @@ test('one tap prices the sheets to buy', async ({ page, account, openApp }) => {
   const bedside = { widthMm: 400, heightMm: 500, depthMm: 400, qty: 10 };
   const { project } = await account.seedProject({ markupPct: 0 }, [bedside]);
   await openApp(`project/${project.id}`);
-  const counts = page.getByRole('group', { name: 'White melamine 18: 10 by formula, 2 shared' });
+  const counts = page.getByRole('group', { name: 'White melamine 18: 10 by formula, 2 to buy' });
   await expect(counts).toBeVisible();
   await expect(total(page)).toHaveText('€485.00');
   await page.getByRole('switch', { name: 'Share sheets' }).click();

@@ -17,7 +17,7 @@ export { PickerField } from './PickerField';
 export { PromptHost } from './PromptHost';
 export { Pulse } from './Pulse';
 export { LinkRow, ValueRow } from './rows';
-export { PageList } from './scrolling';
+export { FormList, PageList } from './scrolling';
 export { SearchField } from './SearchField';
 export { Segments } from './Segments';
 export { Stepper } from './Stepper';

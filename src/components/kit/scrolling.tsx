@@ -1,5 +1,13 @@
 // The scrolling body of a page or sheet, as plain content or as a long list.
-import { createContext, useContext, useEffect, useRef, type ReactNode, type Ref } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   FlatList,
   Platform,
@@ -27,33 +35,40 @@ function useContentStyle() {
   return [columnStyle, styles.content, { paddingBottom }];
 }
 
-export function ScrollBody({ children }: { children: ReactNode }) {
-  const scroller = useRef<ScrollView>(null);
+/** Props for a scroller that keeps the focused field above the keyboard. */
+function useFieldViewport(scroller: () => ScrollView | null | undefined) {
   const offset = useRef(0);
   const group = useFieldGroup();
 
   useEffect(() => {
     group?.setViewport({
-      view: () => scroller.current?.getNativeScrollRef(),
-      scrollBy: (distance) =>
-        scroller.current?.scrollTo({ y: Math.max(0, offset.current + distance) }),
+      view: () => scroller()?.getNativeScrollRef(),
+      scrollBy: (distance) => scroller()?.scrollTo({ y: Math.max(0, offset.current + distance) }),
     });
     return () => group?.setViewport(null);
-  }, [group]);
+  }, [group, scroller]);
 
+  return {
+    scrollEventThrottle: 32,
+    onScroll: (event) => {
+      offset.current = event.nativeEvent.contentOffset.y;
+    },
+    // The body shrinks when the keyboard opens.
+    onLayout: () => group?.revealFocused(),
+  } satisfies ScrollViewProps;
+}
+
+export function ScrollBody({ children }: { children: ReactNode }) {
+  const scroller = useRef<ScrollView>(null);
+  const viewport = useFieldViewport(useCallback(() => scroller.current, []));
   return (
     <ScrollView
       {...BEHAVIOUR}
+      {...viewport}
       ref={scroller}
       // Lets a keyboard scroll a page that holds no control.
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
       contentContainerStyle={useContentStyle()}
-      scrollEventThrottle={32}
-      onScroll={(event) => {
-        offset.current = event.nativeEvent.contentOffset.y;
-      }}
-      // The body shrinks when the keyboard opens.
-      onLayout={() => group?.revealFocused()}
     >
       {children}
     </ScrollView>
@@ -70,6 +85,20 @@ export function PageList<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatList
       {...props}
       contentContainerStyle={[useContentStyle(), styles.list, props.contentContainerStyle]}
     />
+  );
+}
+
+/** A PageList with fields in its header or footer. */
+export function FormList<Item>(props: FlatListProps<Item>) {
+  const list = useRef<FlatList<Item>>(null);
+  // A list's scroll responder is its ScrollView, though React Native types it as an element.
+  const scroller = useCallback(
+    () => list.current?.getScrollResponder() as unknown as ScrollView | undefined,
+    [],
+  );
+  // Clipping would take the focus from a field that scrolls out of view.
+  return (
+    <PageList {...props} {...useFieldViewport(scroller)} ref={list} removeClippedSubviews={false} />
   );
 }
 

@@ -1,7 +1,19 @@
 // The two ways to count a project's sheets, what each costs, and the switch between them.
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
-import { Grow, Meter, Notice, Panel, Row, Rule, Section, Tag, Toggle, Txt } from '@/components/kit';
+import {
+  Grow,
+  Meter,
+  Notice,
+  Panel,
+  Row,
+  Rule,
+  Section,
+  Tag,
+  Toggle,
+  Txt,
+  ValueRow,
+} from '@/components/kit';
 import { useFollowRevision } from '@/hooks/useFollowRevision';
 import type { ProjectView } from '@/hooks/useProjectView';
 import { useTask } from '@/hooks/useTask';
@@ -42,7 +54,16 @@ export function SheetSharing({ view }: { view: ProjectView }) {
           />
         ))}
         <Rule />
-        <Line name="Total" formula={formulaTotal} shared={sharedTotal} sharing={shareSheets} />
+        <ValueRow
+          label="Total by formula"
+          value={formulaTotal}
+          tone={shareSheets ? 'secondary' : 'text'}
+        />
+        <ValueRow
+          label="Total with shared sheets"
+          value={sharedTotal}
+          tone={shareSheets ? 'text' : 'secondary'}
+        />
         {laying ? <Meter label="Laying out the sheets" value={layoutProgress} /> : null}
         <Rule />
         <Toggle
@@ -67,12 +88,12 @@ interface LineProps {
 }
 
 function Line({ name, formula, shared, sharing, heading }: LineProps) {
-  const cell = (text: string, priced: boolean) => (
+  const cell = (text: string, priced: boolean, style: TextStyle) => (
     <Txt
       variant={heading ? 'label' : priced ? 'strong' : 'body'}
       tone={priced && !heading ? 'text' : 'secondary'}
       align="right"
-      style={styles.cell}
+      style={style}
     >
       {text}
     </Txt>
@@ -81,7 +102,7 @@ function Line({ name, formula, shared, sharing, heading }: LineProps) {
     <Row
       role="group"
       accessible
-      aria-label={heading ? undefined : `${name}: ${formula} by formula, ${shared} shared`}
+      aria-label={heading ? undefined : `${name}: ${formula} by formula, ${shared} to buy`}
       align="flex-start"
     >
       <Grow>
@@ -89,10 +110,10 @@ function Line({ name, formula, shared, sharing, heading }: LineProps) {
           {name}
         </Txt>
       </Grow>
-      {cell(formula, !sharing)}
-      {cell(shared, Boolean(sharing))}
+      {cell(formula, !sharing, styles.formula)}
+      {cell(shared, Boolean(sharing), styles.shared)}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ cell: { minWidth: 68 } });
+const styles = StyleSheet.create({ formula: { minWidth: 68 }, shared: { minWidth: 44 } });

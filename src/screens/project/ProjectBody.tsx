@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import type { ListRenderItem } from 'react-native';
 
-import { Action, PageList, Section, Stack, Txt } from '@/components/kit';
+import { Action, FormList, Section, Stack, Txt } from '@/components/kit';
 import { SheetSharing } from '@/components/project/SheetSharing';
 import { SPACE } from '@/theme';
 import { blocksSend } from '@core/costing';
@@ -100,12 +100,10 @@ export function ProjectBody({ editor, onAddItem }: Props) {
   const closeSheet = () => setClientSheet(null);
   return (
     <>
-      <PageList
+      <FormList
         data={folds && folded ? [] : items}
         renderItem={renderItem}
         initialNumToRender={6}
-        // Clipping would take the focus from a field that scrolls out of view.
-        removeClippedSubviews={false}
         ListHeaderComponent={above}
         ListFooterComponent={below}
       />
