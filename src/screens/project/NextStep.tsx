@@ -24,7 +24,7 @@ export function NextStep({ view: { project, estimate } }: { view: ProjectView })
         </Txt>
       ) : null}
       <Action
-        label={`Next: ${step}`}
+        label={step}
         amount={formatMoney(estimate.totalMinor, project.currency)}
         onPress={() => navigation.navigate(step, { projectId: project.id })}
         testID="project-next"
