@@ -1,10 +1,9 @@
 // What a client sees of a proposal, in words. The PDF and its preview on screen show only this,
 // so cost, markup, hours and sheet counts have no way into either.
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import { formatMoney } from '../money';
-import { counted, sumOf } from '../numbers';
+import { counted, sumOf, longDayText } from '../numbers';
 import { catalogOf, itemSizeText, itemTitle } from '../records';
 import type { Catalog, Item, ItemEstimate, Snapshot } from '../records';
 import { safeFileName } from './fileName';
@@ -22,7 +21,7 @@ const FEATURES = [
   ['shelf', 'shelf', 'shelves'],
 ] as const;
 
-const dayText = (day: string) => format(parseISO(day), 'd MMMM yyyy');
+const dayText = (day: string) => longDayText(parseISO(day));
 
 const present = (lines: (string | null | undefined | false)[]) =>
   lines.flatMap((line) => (line && line.trim()) || []);

@@ -1,10 +1,9 @@
 /** @jsxImportSource preact */
 // The workshop's document: items with their hardware, rows by material, then the layouts.
-import { format } from 'date-fns/format';
 
 import type { CutRow, Layouts, MaterialCuts } from '../cutting';
 import { cutSizeOf, edgesOf } from '../detailing';
-import { counted, sumOf } from '../numbers';
+import { counted, sumOf, longDayText } from '../numbers';
 import { itemSizeText, itemTitle, type Catalog } from '../records';
 import { drawItem } from './itemDrawing';
 import { Block, documentHtml, Figure, Para, Table, type Column } from './page';
@@ -171,7 +170,7 @@ function Rows({ cuts, job }: { cuts: MaterialCuts; job: WorkshopJob }) {
 /** `layouts` are those of `job.cutList`, which for one item are not the project's. */
 export function workshopHtml(job: WorkshopJob, layouts: Layouts, date: Date): string {
   const { project, only, items, cutList } = job;
-  const day = format(date, 'd MMMM yyyy');
+  const day = longDayText(date);
   const name = only ? `${itemTitle(only.item)} · ${project.name}` : project.name;
   return documentHtml(
     { title: `Workshop copy: ${name}`, footer: `Revision ${project.revision} · ${day} · ${name}` },

@@ -5,3 +5,7 @@ export const MONTH_NAMES =
   );
 
 export const shortMonthName = (month: number) => MONTH_NAMES[month]?.slice(0, 3) ?? '';
+
+/** "6 January 2027", for documents. */
+export const longDayText = (date: Date) =>
+  `${date.getDate()} ${MONTH_NAMES[date.getMonth()]} ${date.getFullYear()}`;
