@@ -112,10 +112,12 @@ export function cutListOf(
 
 /** One item's share of a project's list: the project's marks, with jobs of these rows alone. */
 export function cutListOfItem(cutList: CutList, itemId: string): CutList {
-  return cutList.flatMap(({ material, rows, job }) => {
+  const firstRow = ({ rows }: MaterialCuts) => Number(rows[0]!.mark.replace(/\D/g, ''));
+  const share = cutList.flatMap(({ material, rows, job }) => {
     const own = rows.filter((row) => row.itemId === itemId);
     return own.length ? [materialCutsOf(material, own, job)] : [];
   });
+  return share.sort((a, b) => firstRow(a) - firstRow(b));
 }
 
 /** Sheets to buy by material. Left to itself it lays every job out, which blocks for a while. */

@@ -17,6 +17,7 @@ const CAP_HEIGHT = 0.66;
 const CLEARANCE = 1;
 const SMALLEST_LETTERING = 6;
 const EDGE = 1;
+const HATCH_PITCH = 6;
 
 export const sizeText = ({ lengthMm, widthMm }: Pick<Rectangle, 'lengthMm' | 'widthMm'>) =>
   `${lengthMm} × ${widthMm}`;
@@ -80,6 +81,16 @@ function offcutWordings(offcut: Rectangle, size: number): Words[][] {
   return [[words('Offcut'), words(sizeText(offcut))], [words(sizeText(offcut))], [words('Offcut')]];
 }
 
+/** Diagonals across a box. They mark waste even on a printer without colour. */
+function hatchPath({ x, y, width, height }: Box): string {
+  let d = '';
+  for (let reach = HATCH_PITCH; reach < width + height; reach += HATCH_PITCH) {
+    const [down, across] = [Math.min(reach, height), Math.min(reach, width)];
+    d += linePath(x + reach - down, y + down, x + across, y + reach - across);
+  }
+  return d;
+}
+
 /** A two-headed arrow and its word, above the sheet's right end. */
 function grainShapes(right: number, baseline: number, size: number): Shape[] {
   const left = right - size * 4;
@@ -101,7 +112,7 @@ export function drawSheet(
   { width }: { width: number },
 ): Drawing {
   const { sheet } = cuts.job;
-  const size = tenth(Math.min(12, Math.max(9, width / 28)));
+  const size = tenth(Math.min(12, Math.max(9, width / 30)));
   const small = tenth(size * 0.85);
   const margin = size * 1.2;
   const scale = (width - margin - EDGE) / sheet.lengthMm;
@@ -123,13 +134,21 @@ export function drawSheet(
 
   const shapes: Shape[] = [
     { kind: 'path', d: outline(whole), fill: 'hollow', stroke: 'guide', strokeWidth: 0.8 },
+    { kind: 'path', d: hatchPath(face), stroke: 'guide', strokeWidth: 0.35 },
     { ...side, text: `${sheet.lengthMm}`, x: margin + face.width / 2, y: baseline },
     { ...side, text: `${sheet.widthMm}`, x: baseline, y: margin + face.height / 2, turned: true },
   ];
   if (cuts.material.grained) shapes.push(...grainShapes(width - EDGE, baseline, small));
   if (group.offcut) {
     shapes.push(
-      { kind: 'path', d: outline(group.offcut), stroke: 'accent', strokeWidth: 0.6, dashed: true },
+      {
+        kind: 'path',
+        d: outline(group.offcut),
+        fill: 'hollow',
+        stroke: 'accent',
+        strokeWidth: 0.6,
+        dashed: true,
+      },
       ...labelIn(boxOf(group.offcut), offcutWordings(group.offcut, small)),
     );
   }

@@ -6,7 +6,7 @@ import { cutSizeOf, edgesOf } from '../detailing';
 import { counted, sumOf, longDayText } from '../numbers';
 import { itemSizeText, itemTitle, type Catalog } from '../records';
 import { drawItem } from './itemDrawing';
-import { Block, documentHtml, Figure, Para, Table, type Column } from './page';
+import { Block, documentHtml, Figure, Para, shortened, Table, type Column } from './page';
 import { A4 } from './paper';
 import { sizeText } from './sheetDrawing';
 import type { WorkshopItem, WorkshopJob } from './workshopJob';
@@ -15,6 +15,8 @@ import { edgingNameOf, hardwareLinesOf, rowNoteOf, warningsOf } from './workshop
 
 const GAP = 14;
 const LONG_TITLE = 60;
+/** An item's name is given whole beside its drawing, and only recalled in each row. */
+const ITEM_CHARACTERS = 28;
 /** A row cannot break across pages, so longer lists go under the drawing instead of beside it. */
 const MOST_NOTES_BESIDE = 10;
 
@@ -24,8 +26,8 @@ const ROW_COLUMNS: Column[] = [
   { title: 'Qty', width: 36, align: 'right' },
   { title: 'Cut size', width: 84, align: 'right' },
   { title: 'Finished', width: 70, align: 'right' },
-  { title: 'Thick', width: 42, align: 'right' },
-  { title: 'Edges and edging', width: 112 },
+  { title: 'Thick', width: 50, align: 'center' },
+  { title: 'Edges and edging', width: 96 },
 ];
 
 function Opening({ job, layouts, day }: { job: WorkshopJob; layouts: Layouts; day: string }) {
@@ -35,7 +37,7 @@ function Opening({ job, layouts, day }: { job: WorkshopJob; layouts: Layouts; da
     Date: day,
     Revision: project.revision,
     Items: sumOf(items, ({ item }) => item.qty),
-    Parts: sumOf(cutList, (cuts) => cuts.pieces),
+    Pieces: sumOf(cutList, (cuts) => cuts.pieces),
     Sheets: sumOf(cutList, (cuts) => layouts[cuts.material.id]!.toBuy),
   });
   return (
@@ -131,7 +133,7 @@ function cellsOf(row: CutRow, catalog: Catalog, withItem: boolean) {
     strong(row.mark),
     <>
       <Para>{part.name}</Para>
-      {under(withItem ? row.itemName : null)}
+      {under(withItem ? shortened(row.itemName, ITEM_CHARACTERS) : null)}
       {under(rowNoteOf(row), 'accent')}
     </>,
     strong(row.qty),
@@ -158,7 +160,7 @@ function Rows({ cuts, job }: { cuts: MaterialCuts; job: WorkshopJob }) {
         <>
           <Para variant="lead">{material.name}</Para>
           <Para variant="small" tone="secondary">
-            {`${material.id} · ${counted(pieces, 'part')}${grain}`}
+            {`${material.id} · ${counted(pieces, 'piece')}${grain}`}
           </Para>
         </>
       }

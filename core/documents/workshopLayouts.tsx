@@ -1,9 +1,8 @@
 /** @jsxImportSource preact */
 // The workshop document's cutting layouts: each different sheet once, with a legend beside it.
 import type { Layouts, MaterialCuts, MaterialLayout, SheetGroup } from '../cutting';
-import { counted } from '../numbers';
-import { Block, Figure, Para, Table } from './page';
-import { shortened } from './page/frame';
+import { counted, sumOf } from '../numbers';
+import { Block, Figure, Para, shortened, Table } from './page';
 import { A4 } from './paper';
 import { drawSheet, sizeText } from './sheetDrawing';
 import type { WorkshopJob } from './workshopJob';
@@ -82,13 +81,11 @@ function MaterialSheets({ cuts, layout }: { cuts: MaterialCuts; layout: Material
     </>
   );
   if (layout.groups.length === 0) return <Block above={14}>{caption}</Block>;
-  let next = 1;
-  const rows = layout.groups.flatMap((group) => {
-    next += group.count;
-    return sheetRows(cuts, group, next - group.count);
-  });
+  const rows = layout.groups.flatMap((group, index, groups) =>
+    sheetRows(cuts, group, 1 + sumOf(groups.slice(0, index), ({ count }) => count)),
+  );
   const columns = [{ width: SHEET_WIDTH + GAP }, {}];
-  return <Table above={14} pad={6} gap={GAP} columns={columns} caption={caption} rows={rows} />;
+  return <Table above={14} pad={14} gap={GAP} columns={columns} caption={caption} rows={rows} />;
 }
 
 export function SheetLayouts({ job, layouts }: { job: WorkshopJob; layouts: Layouts }) {
@@ -100,7 +97,7 @@ export function SheetLayouts({ job, layouts }: { job: WorkshopJob; layouts: Layo
     <Block newPage>
       <Para variant="heading">Cutting layouts</Para>
       <Para variant="small" tone="secondary" above={2}>
-        {`Parts are drawn at their finished size: saw to the cut size in the list.${alone}`}
+        {`Parts are drawn at their finished size: saw to the cut size in the list. Hatching is waste.${alone}`}
       </Para>
       {job.cutList.map((cuts) => (
         <MaterialSheets key={cuts.material.id} cuts={cuts} layout={layouts[cuts.material.id]!} />
