@@ -15,7 +15,7 @@ const pathOf = (item: { id: string; projectId: string }) =>
   `project/${item.projectId}/parts/${item.id}`;
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const row = (page: Page, name: string) =>
-  page.getByRole('button', { name: new RegExp(`^[A-Z]+\\d+ ${name},`) });
+  page.getByRole('button', { name: new RegExp(`^[A-Z]+\\d+ ${name} `) });
 const field = (page: Page, name: string) =>
   page.getByRole('textbox', { name: new RegExp(`^${name}`) });
 
@@ -143,7 +143,7 @@ test('a kitchen goes through an override to the layout and both exports', async 
   await expect(row(page, 'Side').first()).toContainText(/A1.*Base unit.*720 × 560.*6 pieces/);
   await expectAccessible(page);
 
-  await button(page, 'Parts of Base unit, quantity 3').click();
+  await button(page, 'Base unit Quantity 3').click();
   await row(page, 'Door').click();
   await field(page, 'Part name').fill('=Door, left');
   await field(page, 'Length').fill('701');

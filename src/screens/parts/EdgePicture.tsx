@@ -14,7 +14,8 @@ export function EdgePicture({ edges, large }: Props) {
   const band = [styles.edge, { backgroundColor: colors.blue }];
   return (
     <View
-      aria-hidden
+      role="img"
+      aria-label={edges ? `Edged ${edges}` : 'No edging'}
       style={[
         large ? styles.large : styles.small,
         { backgroundColor: colors.raised, borderColor: colors.border },

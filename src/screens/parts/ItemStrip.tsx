@@ -24,11 +24,7 @@ export function ItemStrip({ items, catalog, onOpen }: Props) {
       style={styles.bleed}
       contentContainerStyle={styles.inset}
       renderItem={({ item }) => (
-        <Panel
-          label={`Parts of ${itemTitle(item)}, quantity ${item.qty}`}
-          onPress={() => onOpen(item.id)}
-          style={styles.card}
-        >
+        <Panel onPress={() => onOpen(item.id)} style={styles.card}>
           <ItemDrawing item={item} catalog={catalog} height={44} thumbnail />
           <Grow>
             <Txt variant="label" numberOfLines={1}>

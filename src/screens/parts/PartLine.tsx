@@ -33,21 +33,8 @@ export function PartLine(props: Props) {
   const { part, mark, qty, detail, onPress } = props;
   const { hairline } = useColors();
   const tags = tagsOf(props);
-  const spoken = [
-    mark ? `${mark} ${part.name}` : part.name,
-    detail,
-    sizeText(part),
-    counted(qty, 'piece'),
-    ...tags.map(({ label }) => label),
-    part.edges ? `edged ${part.edges}` : 'no edging',
-  ];
   return (
-    <Tap
-      label={spoken.join(', ')}
-      onPress={onPress}
-      style={[styles.line, { borderColor: hairline }]}
-      testID="part-line"
-    >
+    <Tap onPress={onPress} style={[styles.line, { borderColor: hairline }]} testID="part-line">
       <Row gap={SPACE.sm}>
         <Mark text={mark} />
         <Grow>
