@@ -57,6 +57,8 @@ test('a row is overridden field by field, checked after a resize, and reset', as
   await field(page, 'Width').fill('900');
   await field(page, 'Height').fill('800');
   await page.getByRole('button', { name: /^Save/ }).click();
+  await expect(field(page, 'Height')).toBeHidden();
+  await page.goto(`/app/${pathOf(items[0])}`);
   await expect(row(page, 'Door')).toContainText(/700 × 446.*Check/);
 
   await row(page, 'Door').click();
@@ -161,7 +163,7 @@ test('a kitchen goes through an override to the layout and both exports', async 
 
   await button(page, 'Parts').click();
   const pdf = await captureFile(page, () => button(page, 'Workshop PDF').click());
-  expect(pdfText(pdf.bytes)).toMatch(/A6 +=Door, left.*701 × 396.*697 × 392/);
+  expect(pdfText(pdf.bytes)).toMatch(/A6 +=Door, left +6 +697 × 392 +701 × 396/);
   const csv = await captureFile(page, () => button(page, 'CSV').click());
   const lines: string[][] = parse(csv.bytes, { bom: true });
   expect(lines.find((cells) => cells.includes('A6'))).toEqual(
