@@ -6,6 +6,10 @@ export const proposalIdOf = (projectId: string) => derivedId(projectId, 'proposa
 /** The id that a project, item or photo has in the next revision. */
 export const revisedId = (id: string) => derivedId(id, 'revision');
 
+/** The id that it has that many revisions later. */
+export const idAfter = (id: string, steps: number): string =>
+  steps > 0 ? idAfter(revisedId(id), steps - 1) : id;
+
 export interface ProjectContents {
   project: Project;
   items: readonly Item[];
@@ -51,4 +55,28 @@ export function revisionsOf(project: Project, projects: ReadonlyMap<string, Proj
     newer = projects.get(revisedId(newer.id));
   }
   return chain;
+}
+
+/** The revision that an edit builds on: the newest that was not cancelled, else the project itself. */
+export function revisionToEdit(project: Project, projects: ReadonlyMap<string, Project>): Project {
+  if (project.status === 'draft') return project;
+  const later = revisionsOf(project, projects).filter(
+    ({ revision, status }) => revision > project.revision && status !== 'cancelled',
+  );
+  return later.at(-1) ?? project;
+}
+
+/** The contents under the ids of a later revision, so that a copy of them follows that one. */
+export function inPlaceOf(contents: ProjectContents, { id, revision }: Project): ProjectContents {
+  const steps = revision - contents.project.revision;
+  const moved = <T extends Item | PortfolioPhoto>(record: T): T => ({
+    ...record,
+    id: idAfter(record.id, steps),
+    projectId: id,
+  });
+  return {
+    project: { ...contents.project, id, revision },
+    items: contents.items.map(moved),
+    photos: contents.photos.map(moved),
+  };
 }

@@ -35,6 +35,12 @@ export const nextStatuses = (status: ProjectStatus) => MANUAL_MOVES[status];
 export const isWon = (status: ProjectStatus) =>
   STAGE[status] >= STAGE.accepted && status !== 'cancelled';
 
+export const sentAtOf = ({ statusHistory }: Project) =>
+  statusHistory.find(({ status }) => status === 'proposal_sent')?.at;
+
+/** From Send on, a project's figures are its proposal's. */
+export const wasSent = (project: Project) => sentAtOf(project) !== undefined;
+
 type StatusFields = Pick<Project, 'status' | 'statusHistory' | 'acceptedAt' | 'doneAt'>;
 
 export function withStatus<T extends StatusFields>(

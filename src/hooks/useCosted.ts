@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useCatalog } from '@/stores/catalog';
 import { useRecords } from '@/stores/records';
 import { costItem, type CostedItem } from '@core/costing';
-import { withCurrentRates } from '@core/projects';
+import { wasSent, withCurrentRates } from '@core/projects';
 import type { Catalog, Item, Project } from '@core/records';
 
 export const NO_ITEMS: readonly Item[] = [];
@@ -23,9 +23,7 @@ function costAll(items: readonly Item[], project: Project, catalog: Catalog): Co
   });
 }
 
-/** From Send on, a project's figures are its proposal's. */
-export const wasSent = (project: Project) =>
-  project.statusHistory.some(({ status }) => status === 'proposal_sent');
+export { wasSent };
 
 /** Null for a project that was sent, or that does not exist. */
 export function useCosted(stored: Project | undefined) {

@@ -5,7 +5,7 @@ import { Blank, Page, Pulse } from '@/components/kit';
 import { useFollowRevision } from '@/hooks/useFollowRevision';
 import { useCatalog } from '@/stores/catalog';
 import { useRecords } from '@/stores/records';
-import { revisionsOf } from '@core/projects';
+import { revisionToEdit } from '@core/projects';
 import type { Item, Project } from '@core/records';
 
 import { ItemForm } from './calculator/ItemForm';
@@ -15,9 +15,9 @@ import type { ScreenProps } from './routes';
 /** Keeps the item it opened with, so that a sync never replaces what is being typed. */
 function Opened({ project, item }: { project: Project; item: Item | undefined }) {
   const [start] = useState(() => item ?? blankItem(project.id, useCatalog.getState().catalog));
-  const [newest] = useState(() => revisionsOf(project, useRecords.getState().projects).at(-1));
+  const [newest] = useState(() => revisionToEdit(project, useRecords.getState().projects));
   const follow = useFollowRevision(project.id);
-  const outdated = project.status !== 'draft' && newest && newest.id !== project.id;
+  const outdated = project.status !== 'draft' && newest.id !== project.id;
   useEffect(() => {
     if (outdated) follow(newest.id);
   }, [outdated, newest, follow]);

@@ -1,4 +1,5 @@
 // The Orders tab: orders to the supplier and projects sent to clients in one list, newest first.
+import { sentAtOf } from '@core/projects';
 import type { Project, SupplyOrder } from '@core/records';
 import Package from 'lucide-react-native/icons/package';
 import { useMemo } from 'react';
@@ -9,7 +10,6 @@ import { useTask } from '@/hooks/useTask';
 import { useRecords } from '@/stores/records';
 
 import { ProjectOrderCard, SupplyOrderCard } from './orders/OrderCards';
-import { sentAtOf } from './orders/timelines';
 import { checkOrders, useOrderUpdates } from './orders/useOrderUpdates';
 import type { ScreenProps } from './routes';
 

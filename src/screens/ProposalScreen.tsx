@@ -10,7 +10,7 @@ import { useRecords } from '@/stores/records';
 import { today } from '@/stores/sending';
 import { formatMoment } from '@/utils/dates';
 import { allProblems } from '@core/costing';
-import { snapshotOf } from '@core/projects';
+import { snapshotOf, wasSent } from '@core/projects';
 
 import { DraftSettings } from './proposal/DraftSettings';
 import { Preview } from './proposal/Preview';
@@ -45,7 +45,6 @@ export function ProposalScreen({ navigation, route }: ScreenProps<'Proposal'>) {
   }
 
   const { project, proposal } = view;
-  const neverSent = !project.statusHistory.some(({ status }) => status === 'proposal_sent');
   let body;
   if (proposal) {
     body = (
@@ -75,7 +74,7 @@ export function ProposalScreen({ navigation, route }: ScreenProps<'Proposal'>) {
         action={{ label: 'Add an item', onPress: addItem }}
       />
     );
-  } else if (neverSent) {
+  } else if (!wasSent(project)) {
     body = <Blank title="No proposal" message="This project was cancelled before one was sent." />;
   } else {
     body = <Pulse height={420} />;

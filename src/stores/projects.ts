@@ -1,11 +1,20 @@
 // Changes to a project. One that touches the price of a sent project goes into a draft revision.
 import { newId } from '@/services/ids';
 import { settleItem } from '@core/costing';
-import { newProject, revisedId, revisionsOf, withCurrentRates, withStatus } from '@core/projects';
+import {
+  idAfter,
+  inPlaceOf,
+  newProject,
+  revisionsOf,
+  revisionToEdit,
+  withCurrentRates,
+  withStatus,
+} from '@core/projects';
 import { itemTitle, LIMITS } from '@core/records';
 import type { Catalog, Item, Pricing, Project, ProjectStatus } from '@core/records';
 
 import { useCatalog } from './catalog';
+import { saveProfile } from './profile';
 import { ask } from './prompts';
 import { removeRecord, revisionEdits, saveRecords, serverNow, useRecords } from './records';
 import type { Edit } from './records';
@@ -33,26 +42,24 @@ const write = (record: Project): Edit => ({ resource: 'projects', record });
 /** What `id`, of the project `fromId` or of one of its items, is in the later revision `toId`. */
 export function idInRevision(id: string, fromId: string, toId: string): string {
   const steps = stored(toId).revision - stored(fromId).revision;
-  return stepsOn(id, steps);
+  return idAfter(id, steps);
 }
-
-const stepsOn = (id: string, steps: number): string =>
-  steps > 0 ? stepsOn(revisedId(id), steps - 1) : id;
 
 function draftFor(projectId: string): { draft: Draft; copies: readonly Edit[] } {
   const { projects, profile, itemsByProject, photosByProject } = useRecords.getState();
   const seen = stored(projectId);
-  const newest = seen.status === 'draft' ? seen : (revisionsOf(seen, projects).at(-1) ?? seen);
-  let project = newest;
-  let items = itemsByProject.get(newest.id) ?? [];
+  let project = revisionToEdit(seen, projects);
+  let items = itemsByProject.get(project.id) ?? [];
   let copies: readonly Edit[] = [];
-  if (newest.status !== 'draft') {
-    const photos = photosByProject.get(newest.id) ?? [];
-    copies = revisionEdits({ project, items, photos }, serverNow());
+  if (project.status !== 'draft') {
+    const photos = photosByProject.get(project.id) ?? [];
+    // Cancelled revisions in between keep their numbers, but give the draft nothing of their design.
+    const newest = revisionsOf(project, projects).at(-1) ?? project;
+    copies = revisionEdits(inPlaceOf({ project, items, photos }, newest), serverNow());
     project = copies.find((edit) => edit.resource === 'projects')?.record as Project;
     items = copies.flatMap((edit) => (edit.resource === 'items' ? [edit.record as Item] : []));
   }
-  const idOf = (id: string) => stepsOn(id, project.revision - seen.revision);
+  const idOf = (id: string) => idAfter(id, project.revision - seen.revision);
   const { catalog } = useCatalog.getState();
   return { draft: { project: withCurrentRates(project, profile), items, catalog, idOf }, copies };
 }
@@ -119,7 +126,7 @@ export async function deleteProject(id: string): Promise<void> {
 export async function setLabourRate(project: Project, labourRatePerHour: number): Promise<void> {
   const { profile } = useRecords.getState();
   if (profile?.currency === project.currency) {
-    await saveRecords([{ resource: 'profiles', record: { ...profile, labourRatePerHour } }]);
+    await saveProfile({ labourRatePerHour });
   } else {
     await editProject(project.id, () => ({ project: { labourRatePerHour } }));
   }

@@ -3,6 +3,7 @@ import { estimateProject } from '../../costing';
 import { catalog, itemOf, NOW, pricingOf } from '../../costing/__tests__/samples';
 import { derivedId, photoSchema, profileSchema, snapshotSchema } from '../../records';
 import { draftRevision, newProject, nextStatuses, revisionsOf, settleStatus } from '..';
+import { idAfter, inPlaceOf, revisionToEdit } from '..';
 import { snapshotOf, withCurrentRates, withStatus } from '..';
 
 const day = (number) => `2027-02-0${number}T08:00:00.000Z`;
@@ -134,5 +135,30 @@ describe('a snapshot', () => {
     const { issues } = snapshotSchema.safeParse({ ...snapshot, ...change }).error;
     expect(issues.length).toBe(1);
     expect([issues[0].code, issues[0].path.join('.')]).toEqual(['too_big', field]);
+  });
+});
+
+describe('an edit of an accepted project whose later revision was cancelled', () => {
+  const accepted = moved('proposal_sent', 'accepted');
+  const contents = { project: accepted, items: [itemOf({ widthMm: 900 })], photos: [] };
+  const second = draftRevision(contents, NOW).project;
+  const cancelled = withStatus({ ...second, markupPct: 5 }, 'cancelled', day(3));
+  const mapOf = (...projects) => new Map(projects.map((project) => [project.id, project]));
+
+  test('builds on the accepted one, though an open revision would take it', () => {
+    expect(revisionToEdit(accepted, mapOf(accepted, cancelled))).toBe(accepted);
+    expect(revisionToEdit(accepted, mapOf(accepted, second))).toBe(second);
+    expect(revisionToEdit(cancelled, mapOf(accepted, cancelled))).toBe(cancelled);
+  });
+
+  test('makes the third revision, with the accepted design and markup', () => {
+    const { project, items } = draftRevision(inPlaceOf(contents, cancelled), NOW);
+    const projects = mapOf(accepted, cancelled, project);
+    expect(project).toMatchObject({ revision: 3, revisionOf: cancelled.id, markupPct: 30 });
+    expect(items).toMatchObject([
+      { id: idAfter(contents.items[0].id, 2), projectId: project.id, widthMm: 900 },
+    ]);
+    expect(revisionsOf(accepted, projects)).toEqual([accepted, cancelled, project]);
+    expect(revisionToEdit(accepted, projects)).toBe(project);
   });
 });

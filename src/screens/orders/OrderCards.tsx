@@ -2,10 +2,11 @@
 import { formatMoney } from '@core/money';
 import { orderNumberOf, orderTotalMinor } from '@core/orders';
 import type { Project, SupplyOrder } from '@core/records';
-import { Fragment } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Grow, Panel, Row, Tag, Txt, type TimelineStep } from '@/components/kit';
+import { ProjectStatusBadge } from '@/components/project/ProjectStatusBadge';
 import { useCatalog } from '@/stores/catalog';
 import { useRecords } from '@/stores/records';
 import { RADIUS, SPACE, useColors } from '@/theme';
@@ -18,12 +19,15 @@ export function SupplyOrderCard({ order }: { order: SupplyOrder }) {
   const firstId = order.lines[0]?.materialId ?? '';
   const first = useCatalog(({ catalog }) => catalog.get(firstId)?.name ?? firstId);
   const others = order.lines.length - 1;
+  const steps = supplySteps(order);
+  const reached = steps.findLast(({ state }) => state !== 'ahead');
   return (
     <OrderCard
       id={order.id}
       title={`Order ${orderNumberOf(order.id)}`}
       kind={`Materials · ${formatDay(order.createdAt)}`}
-      steps={supplySteps(order)}
+      badge={reached ? <Tag label={reached.label} tone={TONES[reached.state]} /> : null}
+      steps={steps}
       summary={others > 0 ? `${first} + ${others} more` : first}
       total={formatMoney(orderTotalMinor(order), order.currency)}
     />
@@ -38,6 +42,7 @@ export function ProjectOrderCard({ project, sentAt }: { project: Project; sentAt
       id={project.id}
       title={project.name}
       kind={`Project${revision} · ${formatDay(sentAt)}`}
+      badge={<ProjectStatusBadge status={project.status} />}
       steps={projectSteps(project)}
       summary={client?.name ?? 'No client'}
       total={formatMoney(project.totalMinor, project.currency)}
@@ -51,14 +56,14 @@ interface Props {
   id: string;
   title: string;
   kind: string;
+  badge: ReactNode;
   steps: TimelineStep[];
   summary: string;
   total: string;
 }
 
-function OrderCard({ id, title, kind, steps, summary, total }: Props) {
+function OrderCard({ id, title, kind, badge, steps, summary, total }: Props) {
   const navigation = useAppNavigation();
-  const reached = steps.findLast(({ state }) => state !== 'ahead');
   return (
     <Panel onPress={() => navigation.navigate('Order', { orderId: id })} testID="order-card">
       <Row align="flex-start">
@@ -70,7 +75,7 @@ function OrderCard({ id, title, kind, steps, summary, total }: Props) {
             {kind}
           </Txt>
         </Grow>
-        {reached ? <Tag label={reached.label} tone={TONES[reached.state]} /> : null}
+        {badge}
       </Row>
       <StepDots steps={steps} />
       <Row>

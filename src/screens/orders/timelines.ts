@@ -40,7 +40,3 @@ export const projectSteps = (project: Project) =>
 
 export const projectLifeSteps = (project: Project) =>
   stepsAlong<ProjectStatus>(['draft', ...PROJECT_PATH], project, (step) => STATUS_LABELS[step]);
-
-/** A project becomes an order when its proposal is sent. */
-export const sentAtOf = ({ statusHistory }: Project) =>
-  statusHistory.find(({ status }) => status === 'proposal_sent')?.at;
