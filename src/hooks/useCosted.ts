@@ -23,8 +23,6 @@ function costAll(items: readonly Item[], project: Project, catalog: Catalog): Co
   });
 }
 
-export { wasSent };
-
 /** Null for a project that was sent, or that does not exist. */
 export function useCosted(stored: Project | undefined) {
   const profile = useRecords((records) => records.profile);

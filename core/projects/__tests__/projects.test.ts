@@ -2,9 +2,19 @@
 import { estimateProject } from '../../costing';
 import { catalog, itemOf, NOW, pricingOf } from '../../costing/__tests__/samples';
 import { derivedId, photoSchema, profileSchema, snapshotSchema } from '../../records';
-import { draftRevision, newProject, nextStatuses, revisionsOf, settleStatus } from '..';
-import { idAfter, inPlaceOf, revisionToEdit } from '..';
-import { snapshotOf, withCurrentRates, withStatus } from '..';
+import {
+  draftRevision,
+  idAfter,
+  inPlaceOf,
+  newProject,
+  nextStatuses,
+  revisionsOf,
+  revisionToEdit,
+  settleStatus,
+  snapshotOf,
+  withCurrentRates,
+  withStatus,
+} from '..';
 
 const day = (number) => `2027-02-0${number}T08:00:00.000Z`;
 const profile = profileSchema.parse({

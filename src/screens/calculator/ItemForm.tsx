@@ -33,14 +33,14 @@ const Details = memo(function Details(props: {
   change: ChangeItem;
 }) {
   const { calculation, control, change } = props;
-  const { item, project, catalog, estimate, problems } = calculation;
+  const { item, project, catalog, estimate, problems, frozen } = calculation;
   const unbuildable = problems.some(({ code }) => code === 'too_small');
   return (
     <>
       <CountFields item={item} control={control} change={change} />
       {/* Below the counts, so that a new warning never moves a button from under the thumb. */}
       <ProblemList problems={item.bodyMaterialId ? problems : []} />
-      {problems.some(({ code }) => code === 'no_labour_rate') ? (
+      {!frozen && problems.some(({ code }) => code === 'no_labour_rate') ? (
         <LabourRateField project={project} />
       ) : null}
       <MaterialFields item={item} catalog={catalog} change={change} />

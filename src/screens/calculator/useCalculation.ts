@@ -21,6 +21,8 @@ export interface Calculation {
   catalog: Catalog;
   estimate: ItemEstimate;
   problems: Problem[];
+  /** The figures are a sent proposal's, which no rate can change. */
+  frozen: boolean;
 }
 
 export type ChangeItem = (change: (item: Item) => Item) => void;
@@ -65,7 +67,7 @@ export function useCalculation(stored: Project, start: Item, isNew: boolean) {
     });
     const estimate = alone.items[0] as ItemEstimate;
     const problems = [...estimate.problems, ...alone.problems];
-    return { item, project, catalog, estimate, problems };
+    return { item, project, catalog, estimate, problems, frozen: Boolean(asSent) };
   }, [asSent, today, stored, profile, designed, dirty, isNew]);
 
   const { getFieldState, setValue } = form;

@@ -13,6 +13,9 @@ import type { ProjectEditor } from './useProjectEditor';
 
 const typedNotes = typedText(projectSchema.shape.notes);
 
+/** Text still in a field belongs to the revision it was typed in, when the page moves to another. */
+const fieldKey = (view: ProjectEditor['view']) => view?.project.revision ?? 1;
+
 interface Props {
   editor: ProjectEditor;
   onPickClient: () => void;
@@ -24,6 +27,7 @@ export function Details({ editor: { view, keep }, onPickClient, onEditClient }: 
   return (
     <Stack>
       <SavedField
+        key={fieldKey(view)}
         label="Project name"
         placeholder="Kitchen, hallway wardrobe…"
         autoFocus={!view}
@@ -64,6 +68,7 @@ export function Details({ editor: { view, keep }, onPickClient, onEditClient }: 
 export function Notes({ editor: { view, keep } }: { editor: ProjectEditor }) {
   return (
     <SavedField
+      key={fieldKey(view)}
       multiline
       label="Notes"
       placeholder="Access, sockets, uneven walls…"

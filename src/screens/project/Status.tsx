@@ -1,10 +1,9 @@
 // Where a project stands: the move that comes next, its timeline, and the ways to end it.
 import { Action, Notice, Panel, Section, Stack, Timeline } from '@/components/kit';
-import { wasSent } from '@/hooks/useCosted';
 import { useTask } from '@/hooks/useTask';
 import { deleteProject, moveProject } from '@/stores/projects';
 import { ask } from '@/stores/prompts';
-import { nextStatuses, STATUS_LABELS } from '@core/projects';
+import { nextStatuses, STATUS_LABELS, wasSent } from '@core/projects';
 import type { Project, ProjectStatus } from '@core/records';
 
 import { projectLifeSteps } from '../orders/timelines';

@@ -6,7 +6,7 @@ import { useProjectView } from '@/hooks/useProjectView';
 import { newId } from '@/services/ids';
 import { createProject, editProject, updateProject } from '@/stores/projects';
 import { useRecords } from '@/stores/records';
-import { projectDefaults } from '@core/projects';
+import { projectDefaults, revisionToEdit } from '@core/projects';
 import type { Pricing, Project } from '@core/records';
 
 import { useAppNavigation } from '../routes';
@@ -24,6 +24,7 @@ export function useProjectEditor(routeId: string | undefined) {
   const projectId = routeId ?? freshId;
   const view = useProjectView(projectId);
   const profile = useRecords((records) => records.profile);
+  const projects = useRecords((records) => records.projects);
   const follow = useFollowRevision(projectId);
   const creation = useRef<Promise<void> | null>(null);
 
@@ -53,7 +54,7 @@ export function useProjectEditor(routeId: string | undefined) {
     follow(await editProject(projectId, () => ({ project: fields })));
   }
 
-  const newest = view?.revisions.at(-1);
+  const newest = view ? revisionToEdit(view.project, projects) : undefined;
   const isDraft = !view || view.project.status === 'draft';
   /** Where edits go when this revision has been superseded. */
   const newer = !isDraft && newest?.id !== projectId ? newest : undefined;
