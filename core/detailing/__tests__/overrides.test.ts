@@ -1,8 +1,15 @@
 // The maker's changes to the parts list.
 import { catalog, itemOf } from '../../costing/__tests__/samples';
 import { itemSchema } from '../../records';
-import { cutSizeOf, detailItem, orphanedEdits, partRecordsOf, partsOf } from '..';
-import { withPartReset, withPartValues } from '..';
+import {
+  cutSizeOf,
+  detailItem,
+  orphanedEdits,
+  partRecordsOf,
+  partsOf,
+  withPartReset,
+  withPartValues,
+} from '..';
 
 const rowOf = (item, key) => partsOf(item, catalog).find((row) => row.key === key);
 const edited = (item, key, change) =>
