@@ -47,7 +47,8 @@ export function PartsScreen({ navigation, route }: ScreenProps<'Parts'>) {
   }
 
   const List = LISTS[shown];
-  const total = formatMoney(estimate.grossMinor, project.currency);
+  const vat = estimate.vatMinor > 0 ? ' with VAT' : '';
+  const total = formatMoney(estimate.grossMinor, project.currency) + vat;
   const shownTotal = estimate.provisional ? `About ${total}` : total;
   return (
     <Page

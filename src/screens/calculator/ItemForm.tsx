@@ -94,7 +94,8 @@ export function ItemForm({ project, start, isNew }: Props) {
     }
     allowLeave();
     follow(draftId);
-    navigation.popTo('Project', { projectId: draftId });
+    if (navigation.getState().routes.at(-2)?.name === 'ItemParts') navigation.goBack();
+    else navigation.popTo('Project', { projectId: draftId });
   });
 
   const obstacle =

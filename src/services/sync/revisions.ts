@@ -1,5 +1,5 @@
 // Carries edits that reached a project after it was sent into its draft revision.
-import { draftRevision, revisedId, type ProjectContents } from '@core/projects';
+import { draftRevision, inPlaceOf, revisedId, type ProjectContents } from '@core/projects';
 import { PRICED_FIELDS, type Pricing, type Project } from '@core/records';
 
 import type { SyncContext } from './context';
@@ -62,8 +62,10 @@ function carriedEdits({ replica, clock }: SyncContext, entry: LateEdit, sent: Pr
   }
 
   let [older, targetId] = [sent, revisedId(entry.record.id)];
+  let design = sent;
   let draft = replica.live('projects', revisedId(older.id));
   while (draft && draft.status !== 'draft') {
+    if (draft.status !== 'cancelled') design = draft;
     [older, targetId] = [draft, revisedId(targetId)];
     draft = replica.live('projects', revisedId(older.id));
   }
@@ -71,7 +73,7 @@ function carriedEdits({ replica, clock }: SyncContext, entry: LateEdit, sent: Pr
     const theirs = replica.live(entry.resource, targetId);
     if (theirs && theirs.updatedAt >= entry.record.updatedAt) return edits;
   } else {
-    const copy = revisionEdits(storedContents(replica, older), clock.now());
+    const copy = revisionEdits(inPlaceOf(storedContents(replica, design), older), clock.now());
     edits.push(...copy);
     draft = copy[0]?.record as Project;
   }
