@@ -49,7 +49,7 @@ export function projectProblems(figures: Figures): Problem[] {
     if (toBuy === null || toBuy <= byFormula) continue;
     add(
       'sheets_short',
-      `${catalog.get(materialId)?.name ?? materialId} takes ${counted(toBuy, 'sheet')} to cut, and ${byFormula} are priced. Share sheets to price them all.`,
+      `${catalog.get(materialId)?.name ?? materialId} takes ${counted(toBuy, 'sheet')} to cut, but the price covers ${byFormula}. Share sheets to price them all.`,
     );
   }
   for (const { name, discontinued } of materials) {
