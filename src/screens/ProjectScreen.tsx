@@ -40,8 +40,8 @@ export function ProjectScreen({ navigation, route }: ScreenProps<'Project'>) {
   const revision = view && view.revisions.length > 1 ? view.project.revision : null;
   return (
     <Page
-      title={view?.project.name ?? UNNAMED}
-      subtitle={revision ? `Revision ${revision}` : undefined}
+      title={revision ? `Revision ${revision}` : 'Project'}
+      subtitle={view?.project.name ?? UNNAMED}
       actions={<ProjectStatusBadge status={view?.project.status ?? 'draft'} />}
       header={<StepBar projectId={view?.project.id} current="Items" />}
       footer={
