@@ -1,5 +1,6 @@
 // The steps of a job from measurement to delivery, as a maker takes them on the screens.
 import type { Page } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
 
 import type { Account } from './account';
 import type { Hands } from './hands';
@@ -91,7 +92,7 @@ export function jobSteps(page: Page, { press, type }: Hands, account: Account) {
     const pdf = await captureFile(page, () => press(shown('send-proposal')));
     await expect(button('Share again')).toBeVisible();
     await inspect('proposal-sent');
-    await test.info().attach(pdf.name, { body: pdf.bytes, contentType: 'application/pdf' });
+    await writeFile(test.info().outputPath(pdf.name), pdf.bytes);
     return pdfText(pdf.bytes);
   }
 
