@@ -36,12 +36,12 @@ export function SupplyOrderCard({ order }: { order: SupplyOrder }) {
 
 export function ProjectOrderCard({ project, sentAt }: { project: Project; sentAt: string }) {
   const client = useRecords(({ clients }) => clients.get(project.clientId ?? ''));
-  const revision = project.revision > 1 ? `, revision ${project.revision}` : '';
+  const kind = project.revision > 1 ? `Revision ${project.revision}` : 'Project';
   return (
     <OrderCard
       id={project.id}
       title={project.name}
-      kind={`Project${revision} · ${formatDay(sentAt)}`}
+      kind={`${kind} · ${formatDay(sentAt)}`}
       badge={<ProjectStatusBadge status={project.status} />}
       steps={projectSteps(project)}
       summary={client?.name ?? 'No client'}
