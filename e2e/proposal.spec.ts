@@ -7,7 +7,7 @@ import {
   expect,
   expectAccessible,
   pdfText,
-  signIn,
+  signInAndSettle,
   startServer,
   SUPPLIER_TOKEN,
   test,
@@ -98,8 +98,7 @@ test('a moved price and what is not priced are confirmed in one dialog', async (
   try {
     const account = await createAccount(server.url);
     const { project } = await account.seedProject({}, [{ ...PRICED_CABINET, bodyEdgingId: null }]);
-    await signIn(page, account);
-    await page.waitForLoadState('networkidle');
+    await signInAndSettle(page, account);
     await page.goto(`${server.url}/app/${proposalPath(project)}`);
     await page.waitForLoadState('networkidle');
     const before = await shownTotal(page);

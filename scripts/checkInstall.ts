@@ -9,7 +9,13 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import { createAccount } from '../e2e/support/account';
-import { captureFile, LAUNCH_OPTIONS, pdfText, PHONE, signIn } from '../e2e/support/browser';
+import {
+  captureFile,
+  LAUNCH_OPTIONS,
+  pdfText,
+  PHONE,
+  signInAndSettle,
+} from '../e2e/support/browser';
 import { startServer } from '../e2e/support/server';
 import { bin, name, version } from '../package.json';
 
@@ -36,8 +42,7 @@ async function sendProposal(url: string) {
   const browser = await chromium.launch(LAUNCH_OPTIONS);
   try {
     const page = await browser.newPage(PHONE);
-    await signIn(page, account);
-    await page.waitForLoadState('networkidle');
+    await signInAndSettle(page, account);
     await page.goto(`${url}/app/project/${project.id}/proposal`);
     const pdf = await captureFile(page, async () => {
       await page.getByTestId('send-proposal').click();

@@ -1,5 +1,5 @@
 // Chromium as a phone, and the steps that tests, benchmarks and scripts all take in it.
-import type { BrowserContextOptions, LaunchOptions, Page } from '@playwright/test';
+import type { BrowserContextOptions, LaunchOptions, Page, Request } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -20,6 +20,30 @@ export const PHONE = {
   locale: 'en-GB',
   timezoneId: 'Europe/Berlin',
 } satisfies BrowserContextOptions;
+
+const QUIET_MS = 500;
+
+/** Playwright's 'networkidle' comes once a page load, so it cannot wait for what follows sign-in. */
+function watchRequests(page: Page) {
+  const open = new Set<Request>();
+  let catalogCame = false;
+  let lastEnd = 0;
+  const end = (request: Request) => {
+    open.delete(request);
+    catalogCame ||= request.url().endsWith('/materials');
+    lastEnd = Date.now();
+  };
+  page.on('request', (request) => void (request.url().startsWith('http') && open.add(request)));
+  page.on('requestfinished', end).on('requestfailed', end);
+  return () => catalogCame && open.size === 0 && Date.now() - lastEnd > QUIET_MS;
+}
+
+/** Signs in, and waits until the records, the catalog and the lazy chunks are on the device. */
+export async function signInAndSettle(page: Page, account: { url: string; email: string }) {
+  const settled = watchRequests(page);
+  await signIn(page, account);
+  while (!settled()) await page.waitForTimeout(50);
+}
 
 /** Signs in through the screen with the local server's stand-in code. */
 export async function signIn(page: Page, { url, email }: { url: string; email: string }) {

@@ -3,12 +3,12 @@ import { test as base, expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
 
 import { createAccount, type Account } from './account';
-import { signIn } from './browser';
+import { signInAndSettle } from './browser';
 import { startServer, type RunningServer } from './server';
 
 export { expect };
 export { createAccount } from './account';
-export { captureFile, openTab, pdfText, signIn } from './browser';
+export { captureFile, openTab, pdfText, signIn, signInAndSettle } from './browser';
 export { startServer, SUPPLIER_TOKEN } from './server';
 
 interface Fixtures {
@@ -40,10 +40,8 @@ export const test = base.extend<Fixtures, { server: RunningServer }>({
     provide(await createAccount(server.url, profile)),
   openApp: ({ page, account }, provide) =>
     provide(async (path) => {
-      await signIn(page, account);
-      // Settled, so that a reload or going offline finds the records and lazy chunks on the device.
-      await page.waitForLoadState('networkidle');
-      if (path) await page.goto(`/app/${path}`);
+      await signInAndSettle(page, account);
+      if (path) await page.goto(`/app/${path}`, { waitUntil: 'networkidle' });
     }),
   allowConsole: [
     async ({ context }, provide) => {

@@ -45,7 +45,7 @@ export function ProjectOrderCard({ project, sentAt }: { project: Project; sentAt
       badge={<ProjectStatusBadge status={project.status} />}
       steps={projectSteps(project)}
       summary={client?.name ?? 'No client'}
-      total={formatMoney(project.totalMinor, project.currency)}
+      total={formatMoney(project.totalMinor, project.currency) + (project.vatPct ? ' + VAT' : '')}
     />
   );
 }
