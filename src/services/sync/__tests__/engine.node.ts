@@ -116,6 +116,29 @@ test("two devices' late edits of a sent project meet in one draft revision", asy
   assert.deepEqual([tablet.engine.queue, laptop.engine.queue], [[], []]);
 });
 
+test('a late edit takes nothing from a revision that was cancelled', async () => {
+  const { phone, tablet, projectId, firstId, secondId, stored } = await workshop();
+  await change(tablet, 'items', firstId, { widthMm: 900 });
+  await sendProposal(phone, projectId);
+  await change(phone, 'items', secondId, { qty: 5 });
+  await phone.engine.sync();
+  const rejected = phone.engine.view.projects.get(revisedId(projectId));
+  await change(
+    phone,
+    'projects',
+    rejected.id,
+    withStatus(rejected, 'cancelled', phone.clock.now()),
+  );
+  await phone.engine.sync();
+
+  await tablet.engine.sync();
+
+  const third = (resource, id) => stored(resource, revisedId(revisedId(id)));
+  assert.equal((await third('projects', projectId)).revision, 3);
+  assert.equal((await third('items', firstId)).widthMm, 900);
+  assert.equal((await third('items', secondId)).qty, 1);
+});
+
 test('a note on a stale copy of a sent project makes no revision', async () => {
   const { phone, tablet, projectId, stored } = await workshop();
   await change(phone, 'projects', projectId, { markupPct: 30 });
