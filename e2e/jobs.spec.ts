@@ -1,20 +1,12 @@
 // Three whole jobs, from measurement to a delivered order, through the screens alone.
 // The amounts were worked out apart from the app, from the costing rules and the sample prices.
-import { chooseLightTheme, expect, startServer, SUPPLIER_TOKEN, test as base } from './support';
+import { chooseLightTheme, expect, serverFixture, SUPPLIER_TOKEN, test as base } from './support';
 import { BY_TOUCH, byKeyboard } from './support/hands';
 import { jobSteps, type Unit } from './support/jobSteps';
 
 const test = base.extend({
   // These tests buy the catalog's stock, and move their orders as the supplier.
-  server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, provide) => {
-      const server = await startServer({ env: { SUPPLIER_TOKEN } });
-      await provide(server);
-      await server.stop();
-    },
-    { scope: 'worker', timeout: 120_000 },
-  ],
+  server: serverFixture({ SUPPLIER_TOKEN }),
 });
 test.describe.configure({ timeout: 360_000 });
 test.use({ actionTimeout: 30_000 });

@@ -5,7 +5,7 @@ import {
   expect,
   expectAccessible,
   openTab,
-  startServer,
+  serverFixture,
   SUPPLIER_TOKEN,
   test as base,
 } from './support';
@@ -34,15 +34,7 @@ const EDGE = {
 
 const test = base.extend({
   // These tests replace the catalog, so they cannot share the other tests' server.
-  server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, provide) => {
-      const server = await startServer({ env: { SUPPLIER_TOKEN } });
-      await provide(server);
-      await server.stop();
-    },
-    { scope: 'worker', timeout: 120_000 },
-  ],
+  server: serverFixture({ SUPPLIER_TOKEN }),
   supplier: [
     async ({ request }, provide) => {
       const headers = { authorization: `Bearer ${SUPPLIER_TOKEN}` };

@@ -1,5 +1,5 @@
 // Playwright's `test` with a real server, a new account, and a console that must stay clean.
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect, type Page, type WorkerFixture } from '@playwright/test';
 import axe from 'axe-core';
 
 import { createAccount, type Account } from './account';
@@ -24,16 +24,21 @@ interface Fixtures {
 /** Chromium logs every refused or failed request, which offline and bad-input tests provoke. */
 const REFUSED_REQUEST = /^Failed to load resource: (net::|.* status of (401|402|409|422))/;
 
+/** Each call gives its tests a server that no other call's tests share. */
+export const serverFixture = (
+  env?: Record<string, string>,
+): [WorkerFixture<RunningServer, object>, { scope: 'worker'; timeout: number }] => [
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+  async ({}, provide) => {
+    const server = await startServer({ env });
+    await provide(server);
+    await server.stop();
+  },
+  { scope: 'worker', timeout: 120_000 },
+];
+
 export const test = base.extend<Fixtures, { server: RunningServer }>({
-  server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, provide) => {
-      const server = await startServer();
-      await provide(server);
-      await server.stop();
-    },
-    { scope: 'worker', timeout: 120_000 },
-  ],
+  server: serverFixture(),
   baseURL: ({ server }, provide) => provide(server.url),
   profile: [{}, { option: true }],
   account: async ({ server, profile }, provide) =>
